@@ -1,0 +1,5 @@
+package standin
+
+type submissionStore struct{}
+
+func (s *Server) registerSubmissionRoutes() {}

@@ -1,0 +1,82 @@
+// Package app constructs, starts and stops the server.
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+
+	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
+
+	"bluebonnetbenefits.org/server/internal/agency"
+	"bluebonnetbenefits.org/server/internal/config"
+	"bluebonnetbenefits.org/server/internal/database"
+	"bluebonnetbenefits.org/server/internal/httpapi"
+	"bluebonnetbenefits.org/server/internal/notification"
+	"bluebonnetbenefits.org/server/internal/outbox"
+	"bluebonnetbenefits.org/server/internal/ratelimit"
+	"bluebonnetbenefits.org/server/internal/secret"
+)
+
+// App holds every service. serve and worker construct the same App.
+type App struct {
+	httpapi.Services
+	Config        config.Config
+	Keys          secret.Keyring
+	Redis         *redis.Client
+	Outbox        *outbox.Outbox
+	Limiter       *ratelimit.Limiter
+	Agency        *agency.Client
+	Notifications *notification.Service
+
+	// SyncSubmissions reads the agency's state of the given submissions and stores it. The feed calls it.
+	SyncSubmissions func(ctx context.Context, submissionIDs []string) error
+	// SyncOpenSubmissions does so for every submission whose status can still change, after a refused cursor.
+	SyncOpenSubmissions func(ctx context.Context) error
+
+	closers []func() error
+}
+
+// New connects to PostgreSQL and constructs the services.
+func New(settings config.Config, clock clockwork.Clock) (*App, error) {
+	redisOptions, err := redis.ParseURL(settings.RedisURL)
+	if err != nil {
+		return nil, errors.New("REDIS_URL must be a redis://, rediss:// or unix:// URL")
+	}
+	db, err := database.Open(settings.Database)
+	if err != nil {
+		return nil, err
+	}
+	keys := secret.NewKeyring(settings.SecretKey)
+	app := &App{
+		Services: httpapi.Services{DB: db, Clock: clock},
+		Config:   settings,
+		Keys:     keys,
+		Redis:    redis.NewClient(redisOptions),
+		Outbox:   outbox.New(db, clock, keys),
+		Limiter:  &ratelimit.Limiter{DB: db, Clock: clock, Keys: keys},
+		Agency:   agency.NewClient(settings.AgencyURL, settings.AgencyToken),
+	}
+	app.closers = []func() error{func() error { return database.Close(db) }, app.Redis.Close}
+
+	// Each step may use the services of the steps before it.
+	for _, wire := range []func() error{
+		app.wireAccounts, app.wireCases, app.wireAlerts, app.wireSubmissions, app.wireLetters, app.wireTasks, app.wireSync, app.wireOffices,
+	} {
+		if err := wire(); err != nil {
+			return nil, errors.Join(fmt.Errorf("construct services: %w", err), app.Close())
+		}
+	}
+	return app, nil
+}
+
+// Close releases the App's resources in reverse order of creation.
+func (a *App) Close() error {
+	var err error
+	for _, closeResource := range slices.Backward(a.closers) {
+		err = errors.Join(err, closeResource())
+	}
+	return err
+}

@@ -1,0 +1,4 @@
+package httpapi
+
+// AlertServices are the services behind alerts, live updates and paperless delivery.
+type AlertServices struct{}

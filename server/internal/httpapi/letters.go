@@ -1,0 +1,4 @@
+package httpapi
+
+// LetterServices are the services behind letters.
+type LetterServices struct{}

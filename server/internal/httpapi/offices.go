@@ -1,0 +1,4 @@
+package httpapi
+
+// OfficeServices are the services behind the office search.
+type OfficeServices struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// TaskServices are the services behind tasks and case history.
+type TaskServices struct{}
