@@ -80,6 +80,21 @@ type Service struct {
 	BeforeDelete []Hook
 }
 
+// RegisterJobs registers the package's job handlers.
+func (s *Service) RegisterJobs() {
+	sendUsernamesJob.RegisterHandler(s.Outbox, s.deliverUsernames)
+	sendResetCodeJob.RegisterHandler(s.Outbox, s.deliverResetCode)
+}
+
+func runHooks(tx *gorm.DB, hooks []Hook, userID uuid.UUID) error {
+	for _, hook := range hooks {
+		if err := hook(tx, userID); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 // FindUser returns a user with their phones, primary first.
 func FindUser(tx *gorm.DB, userID uuid.UUID) (User, error) {
 	var user User

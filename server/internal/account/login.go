@@ -6,6 +6,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -25,6 +26,11 @@ func getLockoutCounter(username string) ratelimit.Counter {
 	return ratelimit.Counter{Rule: lockoutRule, Subject: normalizeUsername(username)}
 }
 
+func (s *Service) getFailedLoginCounter(clientIP string) ratelimit.Counter {
+	rule := ratelimit.Rule{Name: "login-ip", MaxCount: s.FailedLoginsPerIPHour, Window: time.Hour, Kind: apperror.RateLimited, ErrorCode: "too_many_attempts"}
+	return ratelimit.Counter{Rule: rule, Subject: clientIP}
+}
+
 // findUserByUsername returns the zero User for an unknown name.
 func findUserByUsername(tx *gorm.DB, username string) (User, error) {
 	var user User
@@ -38,8 +44,8 @@ func newWrongCredentialsError(lockedUntil *time.Time) error {
 
 // LoginWithPassword starts a session. Known and unknown user names fail identically.
 func (s *Service) LoginWithPassword(ctx context.Context, username, password, clientIP string) (Login, error) {
-	ipRule := ratelimit.Rule{Name: "login-ip", MaxCount: s.FailedLoginsPerIPHour, Window: time.Hour, Kind: apperror.RateLimited, ErrorCode: "too_many_attempts"}
-	reservation, err := s.Limiter.Reserve(ctx, getLockoutCounter(username), ratelimit.Counter{Rule: ipRule, Subject: clientIP})
+	// The lockout counter is last, because releasing it would not undo the restart of its window.
+	reservation, err := s.Limiter.Reserve(ctx, s.getFailedLoginCounter(clientIP), getLockoutCounter(username))
 	if err != nil {
 		return Login{}, err
 	}
@@ -72,20 +78,21 @@ func (s *Service) LoginWithPassword(ctx context.Context, username, password, cli
 		if err := s.Limiter.Reset(tx, getLockoutCounter(username)); err != nil {
 			return err
 		}
-		login, err = s.startSession(tx, user, "password")
+		login, err = s.startSession(tx, user.ID, "password")
 		return err
 	})
 	return login, err
 }
 
-// startSession creates a session for user. method is recorded in the audit table.
-func (s *Service) startSession(tx *gorm.DB, user User, method string) (Login, error) {
-	token, err := s.Sessions.CreateSession(tx, user.ID)
+// startSession creates a session for userID. method is recorded in the audit table.
+func (s *Service) startSession(tx *gorm.DB, userID uuid.UUID, method string) (Login, error) {
+	token, err := s.Sessions.CreateSession(tx, userID)
 	if err != nil {
 		return Login{}, err
 	}
-	if user, err = FindUser(tx, user.ID); err != nil {
+	user, err := FindUser(tx, userID)
+	if err != nil {
 		return Login{}, err
 	}
-	return Login{Token: token, User: user}, audit.Record(tx, user.ID, audit.LoginSucceeded, method)
+	return Login{Token: token, User: user}, audit.Record(tx, userID, audit.LoginSucceeded, method)
 }

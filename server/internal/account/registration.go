@@ -5,6 +5,7 @@ import (
 	"errors"
 	"regexp"
 	"strings"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -14,11 +15,15 @@ import (
 	"bluebonnetbenefits.org/server/internal/input"
 	"bluebonnetbenefits.org/server/internal/locale"
 	"bluebonnetbenefits.org/server/internal/notification"
+	"bluebonnetbenefits.org/server/internal/ratelimit"
 	"bluebonnetbenefits.org/server/internal/verification"
 )
 
 var (
 	usernamePattern = regexp.MustCompile(`^[A-Za-z0-9._@+-]{3,64}$`)
+
+	// takenUsernameRule bounds how many user names the holder of one code can test for existence.
+	takenUsernameRule = ratelimit.Rule{Name: "username-taken", MaxCount: 20, Window: time.Hour, Kind: apperror.RateLimited, ErrorCode: "too_many_attempts"}
 
 	errInvalidUsername = errors.New("invalid_username")
 	errUsernameTaken   = &apperror.Error{
@@ -71,28 +76,43 @@ func (s *Service) SendRegistrationCode(ctx context.Context, typedPhone string, l
 }
 
 // Register creates a limited account. A taken user name is revealed only after a correct code,
-// and leaves the code valid.
+// and costs neither the code nor a guess.
 func (s *Service) Register(ctx context.Context, registration Registration) (Login, error) {
 	user, err := s.buildUser(registration)
 	if err != nil {
 		return Login{}, err
 	}
-	if user.PasswordHash, err = s.Passwords.HashPassword(ctx, registration.Password); err != nil {
+	phone := user.Phones[0].Number
+	reservation, err := s.Limiter.Reserve(ctx, ratelimit.Counter{Rule: takenUsernameRule, Subject: phone})
+	if err != nil {
 		return Login{}, err
 	}
 	var token string
-	err = s.Codes.ConsumeCode(ctx, getRegistrationTarget(user.Phones[0].Number), registration.Code, func(tx *gorm.DB) error {
-		if err := tx.Create(&user).Error; errors.Is(err, gorm.ErrDuplicatedKey) {
-			return errUsernameTaken
-		} else if err != nil {
+	err = s.Codes.ConsumeCode(ctx, getRegistrationTarget(phone), registration.Code, func(tx *gorm.DB) error {
+		// Hashing only after a correct code keeps anonymous requests from using the bcrypt CPUs.
+		if user.PasswordHash, err = s.Passwords.HashPassword(ctx, registration.Password); err != nil {
 			return err
 		}
-		if token, err = s.Sessions.CreateSession(tx, user.ID); err != nil {
-			return err
-		}
-		return audit.Record(tx, user.ID, audit.AccountCreated, "")
+		token, err = s.createUser(tx, user)
+		return err
 	})
-	return Login{Token: token, User: user}, err
+	if errors.Is(err, errUsernameTaken) {
+		return Login{}, err
+	}
+	return Login{Token: token, User: user}, errors.Join(err, s.Limiter.Release(ctx, reservation))
+}
+
+// createUser stores user and returns the token of their first session.
+func (s *Service) createUser(tx *gorm.DB, user User) (string, error) {
+	if err := tx.Create(&user).Error; errors.Is(err, gorm.ErrDuplicatedKey) {
+		return "", errUsernameTaken
+	} else if err != nil {
+		return "", err
+	}
+	if err := audit.Record(tx, user.ID, audit.AccountCreated, ""); err != nil {
+		return "", err
+	}
+	return s.Sessions.CreateSession(tx, user.ID)
 }
 
 func (s *Service) buildUser(registration Registration) (User, error) {

@@ -35,6 +35,8 @@ func (a *App) wireAccounts() error {
 	}
 
 	a.Notifications.RegisterJobs()
+	a.Accounts.RegisterJobs()
+	a.Outbox.RegisterPeriodicJob("cleanup.devices", cleanupInterval, a.Accounts.DeleteExpiredDeviceCredentials)
 	a.Outbox.RegisterPeriodicJob("cleanup.sessions", cleanupInterval, a.Sessions.DeleteExpired)
 	a.Outbox.RegisterPeriodicJob("cleanup.codes", cleanupInterval, codes.DeleteExpired)
 	a.Outbox.RegisterPeriodicJob("cleanup.counters", cleanupInterval, a.Limiter.DeleteExpired)

@@ -27,8 +27,10 @@ const (
 	AccessDenied        Action = "access_denied"
 )
 
-// Record stores an event. userID is uuid.Nil for an unknown account; detail holds no personal data.
+// Record stores an event; detail holds no personal data. The event has no user when userID is
+// uuid.Nil or the account was deleted meanwhile.
 func Record(tx *gorm.DB, userID uuid.UUID, action Action, detail string) error {
-	nullableUserID := uuid.NullUUID{UUID: userID, Valid: userID != uuid.Nil}
-	return tx.Exec("INSERT INTO audit_events (user_id, action, detail) VALUES (?, ?, ?)", nullableUserID, action, detail).Error
+	return tx.Exec(`
+		INSERT INTO audit_events (user_id, action, detail)
+		VALUES ((SELECT id FROM users WHERE id = ? FOR KEY SHARE), ?, ?)`, userID, action, detail).Error
 }

@@ -43,3 +43,11 @@ func (h handlers) KeepSessionAlive(context.Context, KeepSessionAliveRequestObjec
 func (h handlers) Logout(ctx context.Context, _ LogoutRequestObject) (LogoutResponseObject, error) {
 	return Logout204Response{}, h.Sessions.RevokeSession(h.DB.WithContext(ctx), getPrincipal(ctx).SessionID)
 }
+
+func (h handlers) ChangePassword(ctx context.Context, request ChangePasswordRequestObject) (ChangePasswordResponseObject, error) {
+	return ChangePassword204Response{}, h.Accounts.ChangePassword(ctx, getPrincipal(ctx), request.Body.CurrentPassword, request.Body.NewPassword)
+}
+
+func (h handlers) DeleteAccount(ctx context.Context, request DeleteAccountRequestObject) (DeleteAccountResponseObject, error) {
+	return DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, getPrincipal(ctx), request.Body.Password)
+}

@@ -34,7 +34,7 @@ type Counter struct {
 // Reservation is a counted attempt.
 type Reservation struct {
 	counters []Counter
-	// ExhaustedUntil is set when this was the last attempt that a counter allows.
+	// ExhaustedUntil is set when this was the last attempt that a counter of kind apperror.Locked allows.
 	ExhaustedUntil *time.Time
 }
 
@@ -69,7 +69,7 @@ func (l *Limiter) Reserve(ctx context.Context, counters ...Counter) (Reservation
 			return Reservation{}, errors.Join(err, l.Release(ctx, reservation))
 		}
 		reservation.counters = append(reservation.counters, counter)
-		if row.AttemptCount == counter.Rule.MaxCount {
+		if counter.Rule.Kind == apperror.Locked && row.AttemptCount == counter.Rule.MaxCount {
 			reservation.ExhaustedUntil = &row.ExpiresAt
 		}
 	}

@@ -112,6 +112,15 @@ func (s *Service) FilterActiveSessions(ctx context.Context, sessionIDs []uuid.UU
 	return activeIDs, err
 }
 
+// RequireSession returns ErrNoSession if the session was revoked after its request was authenticated.
+func (s *Service) RequireSession(tx *gorm.DB, sessionID uuid.UUID) error {
+	result := tx.Where("id = ?", sessionID).Find(&session{})
+	if result.Error == nil && result.RowsAffected == 0 {
+		return ErrNoSession
+	}
+	return result.Error
+}
+
 // RevokeSession deletes one session.
 func (s *Service) RevokeSession(tx *gorm.DB, sessionID uuid.UUID) error {
 	return tx.Exec("DELETE FROM sessions WHERE id = ?", sessionID).Error

@@ -32,10 +32,19 @@ var (
 	dailyGuessRule = ratelimit.Rule{Name: "code-guess", MaxCount: 20, Window: 24 * time.Hour, Kind: apperror.RateLimited, ErrorCode: "too_many_guesses"}
 )
 
+// WrongGuessError marks Cause as a failure that counts against the guess limits.
+type WrongGuessError struct {
+	Cause error
+}
+
+func (e WrongGuessError) Error() string { return e.Cause.Error() }
+func (e WrongGuessError) Unwrap() error { return e.Cause }
+
 // Errors of ConsumeCode.
 var (
-	ErrWrongCode   = apperror.NewInvalidField("code", "wrong_code")
-	ErrExpiredCode = apperror.NewInvalidField("code", "expired_code")
+	ErrCodeRequired = apperror.NewInvalidField("code", input.ErrRequired.Error())
+	ErrWrongCode    = WrongGuessError{Cause: apperror.NewInvalidField("code", "wrong_code")}
+	ErrExpiredCode  = apperror.NewInvalidField("code", "expired_code")
 )
 
 var (
@@ -59,6 +68,12 @@ type Recipient struct {
 	Language locale.Language
 }
 
+// Code is a new code in clear text.
+type Code struct {
+	Digits    string    `json:"digits"`
+	ExpiresAt time.Time `json:"expiresAt"`
+}
+
 type verificationCode struct {
 	TargetDigest []byte `gorm:"primaryKey"`
 	CodeDigest   []byte
@@ -77,14 +92,15 @@ type Service struct {
 	SendsPerHour   int
 }
 
-// ReserveSend counts one message against the hourly limits of destination, of clientIP and of the whole service.
-func (s *Service) ReserveSend(ctx context.Context, destination, clientIP string) error {
+// ReserveSend counts one message against the hourly limits of subject, of clientIP and of the whole service.
+func (s *Service) ReserveSend(ctx context.Context, subject, clientIP string) error {
 	ipRule := ratelimit.Rule{Name: "code-send-ip", MaxCount: s.SendsPerIPHour, Window: time.Hour, Kind: apperror.RateLimited, ErrorCode: "too_many_codes"}
 	totalRule := ratelimit.Rule{Name: "code-send-total", MaxCount: s.SendsPerHour, Window: time.Hour, Kind: apperror.RateLimited, ErrorCode: "too_many_codes"}
+	// sendRule is last, because releasing its counter would not undo the restart of its window.
 	_, err := s.Limiter.Reserve(ctx,
-		ratelimit.Counter{Rule: sendRule, Subject: destination},
 		ratelimit.Counter{Rule: ipRule, Subject: clientIP},
 		ratelimit.Counter{Rule: totalRule},
+		ratelimit.Counter{Rule: sendRule, Subject: subject},
 	)
 	return err
 }
@@ -95,63 +111,78 @@ func (s *Service) SendCode(ctx context.Context, target Target, recipient Recipie
 		return err
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		return s.IssueCode(tx, target, recipient)
+		code, err := s.CreateCode(tx, target)
+		if err != nil {
+			return err
+		}
+		return s.Notifications.Enqueue(tx, notification.Message{
+			Channel: recipient.Channel, To: recipient.To, ExpiresAt: code.ExpiresAt,
+			Subject: codeSubject.Render(recipient.Language), Body: codeBody.Render(recipient.Language, code.Digits),
+		})
 	})
 }
 
-// IssueCode replaces the code of target and enqueues it for recipients. The caller applies the send limits.
-func (s *Service) IssueCode(tx *gorm.DB, target Target, recipients ...Recipient) error {
+// CreateCode replaces the code of target. The caller applies the send limits and delivers the code.
+func (s *Service) CreateCode(tx *gorm.DB, target Target) (Code, error) {
 	number, err := rand.Int(rand.Reader, big.NewInt(1_000_000))
 	if err != nil {
-		return err
+		return Code{}, err
 	}
-	code := fmt.Sprintf("%06d", number)
-	row := verificationCode{TargetDigest: s.computeTargetDigest(target), CodeDigest: s.computeCodeDigest(target, code), ExpiresAt: s.Clock.Now().Add(codeLifetime)}
-	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
-		return err
-	}
-	messages := make([]notification.Message, len(recipients))
-	for index, recipient := range recipients {
-		messages[index] = notification.Message{
-			Channel: recipient.Channel, To: recipient.To, ExpiresAt: row.ExpiresAt,
-			Subject: codeSubject.Render(recipient.Language), Body: codeBody.Render(recipient.Language, code),
-		}
-	}
-	return s.Notifications.Enqueue(tx, messages...)
+	code := Code{Digits: fmt.Sprintf("%06d", number), ExpiresAt: s.Clock.Now().Add(codeLifetime)}
+	row := verificationCode{TargetDigest: s.computeTargetDigest(target), CodeDigest: s.computeCodeDigest(target, code.Digits), ExpiresAt: code.ExpiresAt}
+	return code, tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error
 }
 
-// ConsumeCode counts a guess. If code is correct, it deletes the code and calls commit in the same
-// transaction. If commit fails, the code stays valid and the guess stays counted.
+// RevokeCode deletes the code of target, if there is one.
+func (s *Service) RevokeCode(tx *gorm.DB, target Target) error {
+	return tx.Exec("DELETE FROM verification_codes WHERE target_digest = ?", s.computeTargetDigest(target)).Error
+}
+
+// ConsumeCode calls commit if code is correct, and deletes the code in the same transaction.
+// If commit fails, the code stays valid. Only a wrong code or a WrongGuessError from commit counts as a guess.
 func (s *Service) ConsumeCode(ctx context.Context, target Target, code string, commit func(tx *gorm.DB) error) error {
+	digits := input.RemoveSeparators(code)
+	if digits == "" {
+		return ErrCodeRequired
+	}
 	reservation, err := s.Limiter.Reserve(ctx, ratelimit.Counter{Rule: dailyGuessRule, Subject: target.Purpose + ":" + target.Subject})
 	if err != nil {
 		return err
 	}
-	db := s.DB.WithContext(ctx)
+	var wrongGuess error
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		err := s.evaluateGuess(tx, target, digits, commit)
+		if _, isWrongGuess := errors.AsType[WrongGuessError](err); !isWrongGuess {
+			return err
+		}
+		wrongGuess = err
+		return tx.Exec("UPDATE verification_codes SET guess_count = guess_count + 1 WHERE target_digest = ?", s.computeTargetDigest(target)).Error
+	})
+	if err == nil && wrongGuess != nil {
+		return wrongGuess
+	}
+	return errors.Join(err, s.Limiter.Release(ctx, reservation))
+}
+
+// evaluateGuess locks the code's row until tx ends, which serializes concurrent guesses.
+func (s *Service) evaluateGuess(tx *gorm.DB, target Target, digits string, commit func(tx *gorm.DB) error) error {
 	var row verificationCode
-	result := db.Raw(`
-		UPDATE verification_codes SET guess_count = guess_count + 1
-		WHERE target_digest = ? AND expires_at > ? AND guess_count < ? RETURNING *`,
-		s.computeTargetDigest(target), s.Clock.Now(), maxGuessesPerCode).Scan(&row)
+	result := tx.Clauses(clause.Locking{Strength: "UPDATE"}).
+		Where("target_digest = ? AND expires_at > ? AND guess_count < ?", s.computeTargetDigest(target), s.Clock.Now(), maxGuessesPerCode).Find(&row)
 	if result.Error != nil {
 		return result.Error
 	}
 	if result.RowsAffected == 0 {
-		return errors.Join(ErrExpiredCode, s.Limiter.Release(ctx, reservation))
+		return ErrExpiredCode
 	}
-	if !hmac.Equal(row.CodeDigest, s.computeCodeDigest(target, input.RemoveSeparators(code))) {
+	if !hmac.Equal(row.CodeDigest, s.computeCodeDigest(target, digits)) {
 		return ErrWrongCode
 	}
-	return db.Transaction(func(tx *gorm.DB) error {
-		result := tx.Exec("DELETE FROM verification_codes WHERE target_digest = ? AND code_digest = ?", row.TargetDigest, row.CodeDigest)
-		if result.Error != nil {
-			return result.Error
-		}
-		if result.RowsAffected == 0 {
-			return ErrExpiredCode
-		}
-		return commit(tx)
-	})
+	// The nested transaction is a savepoint: a failed commit is undone while the guess can still be counted.
+	if err := tx.Transaction(commit); err != nil {
+		return err
+	}
+	return s.RevokeCode(tx, target)
 }
 
 // DeleteExpired deletes the codes that are past their lifetime.
