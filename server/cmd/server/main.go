@@ -43,6 +43,8 @@ func runSubcommand(ctx context.Context, arguments []string) error {
 		return runWithApp(func(application *app.App) error { return application.RunWorker(ctx) })
 	case "migrate":
 		return runWithDatabase(func(db *gorm.DB) error { return database.Migrate(ctx, db) })
+	case "import-offices":
+		return importOffices(ctx, arguments[1:])
 	default:
 		return errUsage
 	}

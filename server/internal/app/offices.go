@@ -1,3 +1,8 @@
 package app
 
-func (a *App) wireOffices() error { return nil }
+import "bluebonnetbenefits.org/server/internal/office"
+
+func (a *App) wireOffices() error {
+	a.Offices = &office.Service{DB: a.DB}
+	return nil
+}
