@@ -1,7 +1,6 @@
 package office
 
 import (
-	"bytes"
 	"encoding/csv"
 	"errors"
 	"fmt"
@@ -37,6 +36,8 @@ var (
 		"lng": "lng", "lon": "lng", "long": "lng", "longitude": "lng",
 	}
 	nonAlphanumericPattern = regexp.MustCompile(`[^a-z0-9]`)
+	// encoding/csv does not end a line at a bare CR, which "CSV (Macintosh)" uses.
+	lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 )
 
 // header holds the column of each field, or "" for an ignored field.
@@ -56,7 +57,7 @@ func ParseFile(file io.Reader) ([]Office, error) {
 	if content, err = unicode.UTF8BOM.NewDecoder().Bytes(content); err != nil {
 		return nil, err
 	}
-	reader, columns, err := findHeader(content)
+	reader, columns, err := findHeader(lineEndingReplacer.Replace(string(content)))
 	if err != nil {
 		return nil, err
 	}
@@ -65,10 +66,10 @@ func ParseFile(file io.Reader) ([]Office, error) {
 
 // findHeader returns a reader that is positioned after the header row. The delimiter is the one
 // that splits some leading record into requiredColumns.
-func findHeader(content []byte) (*csv.Reader, header, error) {
+func findHeader(content string) (*csv.Reader, header, error) {
 	fewestMissing := requiredColumns
 	for _, delimiter := range delimiters {
-		reader := csv.NewReader(bytes.NewReader(content))
+		reader := csv.NewReader(strings.NewReader(content))
 		// Trimming would also remove a tab that delimits an empty field.
 		reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = delimiter, -1, delimiter != '\t'
 		for range maxHeaderRecordCount {

@@ -20,6 +20,7 @@ const (
 // fileVariants all describe the office of officeLine.
 var fileVariants = map[string]string{
 	"BOM and CRLF":            "\uFEFF" + strings.ReplaceAll(headerLine+officeLine, "\n", "\r\n"),
+	"CR":                      strings.ReplaceAll(headerLine+officeLine, "\n", "\r"),
 	"semicolons":              strings.NewReplacer(",", ";", ".", ",").Replace(headerLine + officeLine),
 	"tabs":                    strings.ReplaceAll(headerLine+officeLine, ",", "\t"),
 	"header case and spacing": " Office Name ,KIND,Street_Address,ZIP Code,Hours,Phone #,Latitude,Longitude\n" + officeLine,

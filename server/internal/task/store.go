@@ -1,0 +1,157 @@
+package task
+
+import (
+	"fmt"
+	"log/slog"
+	"slices"
+	"time"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"bluebonnetbenefits.org/server/internal/agency"
+	"bluebonnetbenefits.org/server/internal/alert"
+	"bluebonnetbenefits.org/server/internal/calendar"
+	"bluebonnetbenefits.org/server/internal/cases"
+)
+
+const (
+	writeBatchSize     = 1000
+	maxRequestIDLength = 128
+	earliestDueDate    = calendar.Date("1900-01-01")
+	otherDocType       = "other"
+)
+
+var docTypes = []string{"pay_stub", "id", "residency", "medical", "expense", otherDocType}
+
+// update collects the differences between the stored obligations and the agency's records.
+type update struct {
+	now                    time.Time
+	changedRequests        []DocumentRequest
+	closedRequests         []DocumentRequest
+	changedInterviews      []Interview
+	canceledInterviewCases []string
+	drafts                 []alert.Draft
+}
+
+// StoreChanges stores the requests and interviews of changes, and creates an alert for each new or
+// moved deadline. It is a cases.Service.AfterChange hook.
+func (s *Service) StoreChanges(tx *gorm.DB, changes []cases.Change) error {
+	var cachedNumbers []string
+	for _, change := range changes {
+		if change.Previous != nil {
+			cachedNumbers = append(cachedNumbers, change.Current.CaseNumber)
+		}
+	}
+	storedByCase, err := FindObligations(tx, cachedNumbers)
+	if err != nil {
+		return err
+	}
+	pending := update{now: s.Cases.Clock.Now()}
+	for _, change := range changes {
+		stored := storedByCase[change.Current.CaseNumber]
+		pending.compareRequests(change, stored.Requests)
+		pending.compareInterview(change, stored.Interview)
+	}
+	if err := pending.writeRows(tx); err != nil {
+		return err
+	}
+	return s.CreateCaseAlerts(tx, pending.drafts)
+}
+
+// listValidRequests omits what cannot be stored, so that one malformed request does not stop the sync.
+func listValidRequests(record agency.CaseRecord) []DocumentRequest {
+	var requests []DocumentRequest
+	for _, request := range record.Requests {
+		if request.ID == "" || len(request.ID) > maxRequestIDLength || request.DueDate < earliestDueDate || findRequest(requests, request.ID) != nil {
+			slog.Warn("skipped a document request with an invalid id or dueDate")
+			continue
+		}
+		if !slices.Contains(docTypes, request.DocType) {
+			request.DocType = otherDocType
+		}
+		requests = append(requests, DocumentRequest{CaseNumber: record.CaseNumber, ID: request.ID, DocType: request.DocType, DueDate: request.DueDate})
+	}
+	return requests
+}
+
+func findRequest(requests []DocumentRequest, requestID string) *DocumentRequest {
+	index := slices.IndexFunc(requests, func(request DocumentRequest) bool { return request.ID == requestID })
+	if index < 0 {
+		return nil
+	}
+	return &requests[index]
+}
+
+func (u *update) compareRequests(change cases.Change, storedRequests []DocumentRequest) {
+	requests := listValidRequests(change.Record)
+	for _, stored := range storedRequests {
+		if findRequest(requests, stored.ID) == nil {
+			u.closedRequests = append(u.closedRequests, stored)
+		}
+	}
+	for _, request := range requests {
+		stored := findRequest(storedRequests, request.ID)
+		if stored != nil && stored.DueDate == request.DueDate && stored.DocType == request.DocType {
+			continue
+		}
+		request.AnnouncedDate = calendar.GetDate(u.now)
+		u.changedRequests = append(u.changedRequests, request)
+		isAnswered := stored != nil && stored.UploadID != nil
+		if change.Previous != nil && !isAnswered {
+			dedupeKey := fmt.Sprintf("request:%s:%s:%d", request.CaseNumber, request.ID, change.Current.Version)
+			u.drafts = append(u.drafts, request.BuildDraft(change.Current.Program, dedupeKey))
+		}
+	}
+}
+
+func (u *update) compareInterview(change cases.Change, stored *Interview) {
+	scheduled := change.Record.Interview
+	if scheduled == nil || scheduled.StartsAt.IsZero() {
+		if stored != nil {
+			u.canceledInterviewCases = append(u.canceledInterviewCases, stored.CaseNumber)
+		}
+		return
+	}
+	// PostgreSQL drops nanoseconds, which would make an unchanged time compare as moved.
+	interview := Interview{
+		CaseNumber: change.Current.CaseNumber, StartsAt: scheduled.StartsAt.Truncate(time.Second),
+		Phone: scheduled.Phone, AnnouncedDate: calendar.GetDate(u.now),
+	}
+	if stored != nil && stored.StartsAt.Equal(interview.StartsAt) {
+		if stored.Phone != interview.Phone {
+			interview.AnnouncedDate = stored.AnnouncedDate
+			u.changedInterviews = append(u.changedInterviews, interview)
+		}
+		return
+	}
+	u.changedInterviews = append(u.changedInterviews, interview)
+	if change.Previous != nil && interview.StartsAt.After(u.now) {
+		dedupeKey := fmt.Sprintf("interview:%s:%d", interview.CaseNumber, change.Current.Version)
+		u.drafts = append(u.drafts, interview.BuildDraft(change.Current.Program, dedupeKey))
+	}
+}
+
+func (u *update) writeRows(tx *gorm.DB) error {
+	for batch := range slices.Chunk(u.closedRequests, writeBatchSize) {
+		if err := tx.Delete(&batch).Error; err != nil {
+			return err
+		}
+	}
+	if len(u.canceledInterviewCases) > 0 {
+		if err := tx.Where("case_number IN ?", u.canceledInterviewCases).Delete(&Interview{}).Error; err != nil {
+			return err
+		}
+	}
+	if err := upsertRows(tx, u.changedRequests); err != nil {
+		return err
+	}
+	return upsertRows(tx, u.changedInterviews)
+}
+
+func upsertRows[T any](tx *gorm.DB, rows []T) error {
+	if len(rows) == 0 {
+		return nil
+	}
+	return tx.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(rows, writeBatchSize).Error
+}
