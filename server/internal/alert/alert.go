@@ -10,6 +10,7 @@ import (
 
 	"bluebonnetbenefits.org/server/internal/calendar"
 	"bluebonnetbenefits.org/server/internal/live"
+	"bluebonnetbenefits.org/server/internal/notification"
 	"bluebonnetbenefits.org/server/internal/outbox"
 )
 
@@ -26,6 +27,8 @@ const (
 	SubmissionFailed Type = "submission_failed"
 	Interview        Type = "interview"
 )
+
+var allTypes = []Type{Renewal, DocumentNeeded, Interview, StatusChange, NewLetter, UploadReceived, SubmissionFailed}
 
 // Parameters are the values from which an alert's text is rendered. Each type uses a few.
 type Parameters struct {
@@ -77,8 +80,16 @@ const isVisibleSQL = `(alerts.is_about_own_submission OR EXISTS (
 
 // Service manages alerts.
 type Service struct {
-	DB     *gorm.DB
-	Clock  clockwork.Clock
-	Outbox *outbox.Outbox
-	Live   *live.Publisher
+	DB            *gorm.DB
+	Clock         clockwork.Clock
+	Outbox        *outbox.Outbox
+	Live          *live.Publisher
+	Notifications *notification.Service
+	// Push is nil without a push gateway.
+	Push notification.PushService
+
+	// AfterPreferenceChange runs inside the transaction that changes a user's preferences.
+	AfterPreferenceChange func(tx *gorm.DB, userID uuid.UUID) error
+	// AfterLetterNoticeRejected runs when a user's only address for NewLetter alerts is permanently refused.
+	AfterLetterNoticeRejected func(tx *gorm.DB, userID uuid.UUID) error
 }

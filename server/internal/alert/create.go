@@ -53,7 +53,14 @@ func (s *Service) createBatch(tx *gorm.DB, drafts []Draft) error {
 	if err := tx.Raw(insertAlertsSQL, s.Clock.Now(), string(encodedRows)).Scan(&events).Error; err != nil || len(events) == 0 {
 		return err
 	}
-	return s.Live.EnqueueEvents(tx, events)
+	if err := s.Live.EnqueueEvents(tx, events); err != nil {
+		return err
+	}
+	alertIDs := make([]uuid.UUID, len(events))
+	for index, event := range events {
+		alertIDs[index] = event.AlertID
+	}
+	return scheduleDeliveriesJob.Enqueue(s.Outbox, tx, alertIDs)
 }
 
 // PublishRefresh tells the open apps of userIDs to refetch after tx commits.

@@ -27,6 +27,11 @@ func (h handlers) GetUser(ctx context.Context, _ GetUserRequestObject) (GetUserR
 }
 
 func (h handlers) UpdateUser(ctx context.Context, request UpdateUserRequestObject) (UpdateUserResponseObject, error) {
+	if request.Body.Paperless != nil {
+		if err := h.Paperless.SetPaperless(ctx, getPrincipal(ctx), *request.Body.Paperless); err != nil {
+			return nil, err
+		}
+	}
 	if request.Body.Language != nil {
 		if err := h.Accounts.SetLanguage(ctx, getPrincipal(ctx).UserID, getLanguage(request.Body.Language)); err != nil {
 			return nil, err

@@ -50,7 +50,7 @@ func (m *Mailer) sendEmail(ctx context.Context, message Message) error {
 		return err
 	}
 	if email.To(message.To) != nil {
-		return errRecipientRejected
+		return ErrRecipientRejected
 	}
 	email.Subject(message.Subject)
 	email.SetBodyString(mail.TypeTextPlain, message.Body)
@@ -65,7 +65,7 @@ func (m *Mailer) sendEmail(ctx context.Context, message Message) error {
 		return err
 	}
 	if sendError.Reason == mail.ErrSMTPRcptTo && sendError.ErrorCode() >= 500 {
-		return errRecipientRejected
+		return ErrRecipientRejected
 	}
 	// The text of a SendError lists the recipient, so it must not reach the log.
 	return fmt.Errorf("send email: %s: SMTP code %d", sendError.Reason, sendError.ErrorCode())

@@ -1,4 +1,4 @@
-// Package notification sends SMS and email through the outbox.
+// Package notification sends SMS, email and push notifications.
 package notification
 
 import (
@@ -20,10 +20,11 @@ const sendTimeout = 20 * time.Second
 // Channel is a way to reach a user.
 type Channel string
 
-// The channels of a Message.
+// The channels. A Message uses SMS or Email; a PushMessage uses Push.
 const (
 	SMS   Channel = "sms"
 	Email Channel = "email"
+	Push  Channel = "push"
 )
 
 // Message is one SMS or email. SMS ignores Subject.
@@ -36,8 +37,8 @@ type Message struct {
 	ExpiresAt time.Time `json:"expiresAt,omitzero"`
 }
 
-// errRecipientRejected marks a permanent refusal, which a retry cannot fix.
-var errRecipientRejected = errors.New("recipient rejected")
+// ErrRecipientRejected marks a permanent refusal, which a retry cannot fix.
+var ErrRecipientRejected = errors.New("recipient rejected")
 
 const sendJob outbox.Kind[Message] = "notification.send"
 
@@ -59,29 +60,40 @@ func (s *Service) Enqueue(tx *gorm.DB, messages ...Message) error {
 	return sendJob.Enqueue(s.Outbox, tx, messages...)
 }
 
-// Send delivers message now. Only job handlers call it. An error means that a retry may succeed.
+// EnqueueAt is Enqueue for messages that must not be sent before sendAt.
+func (s *Service) EnqueueAt(tx *gorm.DB, sendAt time.Time, messages ...Message) error {
+	return sendJob.EnqueueAt(s.Outbox, tx, sendAt, messages...)
+}
+
+// Send is Deliver, except that it discards a message that has expired or whose recipient is rejected.
 func (s *Service) Send(ctx context.Context, message Message) error {
 	if !message.ExpiresAt.IsZero() && s.Clock.Now().After(message.ExpiresAt) {
 		return nil
 	}
-	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
-	defer cancel()
-	send := s.sendSMS
-	if message.Channel == Email {
-		send = s.Mailer.sendEmail
-	}
-	err := send(ctx, message)
-	if errors.Is(err, errRecipientRejected) {
+	err := s.Deliver(ctx, message)
+	if errors.Is(err, ErrRecipientRejected) {
 		slog.WarnContext(ctx, "message discarded", "channel", message.Channel, "error", err)
 		return nil
 	}
 	return err
 }
 
-func (s *Service) sendSMS(ctx context.Context, message Message) error {
-	err := s.SMSGateway.SendJSON(ctx, http.MethodPost, "/messages", map[string]string{"to": message.To, "body": message.Body}, nil)
+// Deliver sends message now. Only job handlers call it. After any error but ErrRecipientRejected, a retry may succeed.
+func (s *Service) Deliver(ctx context.Context, message Message) error {
+	if message.Channel == SMS {
+		return postToGateway(ctx, s.SMSGateway, map[string]string{"to": message.To, "body": message.Body})
+	}
+	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
+	defer cancel()
+	return s.Mailer.sendEmail(ctx, message)
+}
+
+func postToGateway(ctx context.Context, gateway *jsonclient.Client, requestBody any) error {
+	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
+	defer cancel()
+	err := gateway.SendJSON(ctx, http.MethodPost, "/messages", requestBody, nil)
 	if jsonclient.HasStatus(err, http.StatusUnprocessableEntity) {
-		return errRecipientRejected
+		return ErrRecipientRejected
 	}
 	return err
 }
