@@ -3,6 +3,7 @@ package paperless_test
 import (
 	"net/http"
 	"net/http/httptest"
+	"strings"
 	"testing"
 	"time"
 
@@ -197,4 +198,25 @@ func TestRejectedLetterNotice_RestoresPaperMail(t *testing.T) {
 	f.holder.CreateAlerts(alert.Draft{Type: alert.NewLetter, DedupeKey: "letter", CaseNumber: f.caseNumber})
 
 	f.assertPaperMailRestored()
+}
+
+func TestUpdatePhone_WithoutSMSConsentRestoresPaperMail(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	phone := f.holder.User.Phones[0]
+
+	body := testenv.JSON{"number": phone.Number, "type": "mobile", "smsOptIn": false, "password": testenv.Password}
+	f.holder.SendJSON(http.MethodPut, "/me/phones/"+phone.ID.String(), body).RequireStatus(http.StatusOK)
+
+	f.assertPaperMailRestored()
+}
+
+func TestDeleteAccount_RestoresPaperMailAndTellsUser(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.holder.Post("/me/delete", testenv.JSON{"password": testenv.Password}).RequireStatus(http.StatusNoContent)
+
+	assert.False(t, isPaperlessAtAgency(f.Env, f.caseNumber))
+	assert.Contains(t, strings.Join(f.ListAlertMessages(f.holder.User.Phones[0].Number), "\n"), "Your letters will come by mail.")
 }
