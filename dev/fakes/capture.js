@@ -1,0 +1,5 @@
+export const createFakeCaptureServices = () => ({
+  camera: {},
+  imageProcessor: {},
+  files: {},
+});

@@ -1,0 +1,5 @@
+export const createFakeDocumentServices = () => ({
+  files: {},
+  share: {},
+  PdfView: null,
+});

@@ -1,0 +1,1 @@
+export const createFakeMapServices = () => ({ location: {}, MapView: null });

@@ -1,0 +1,4 @@
+import { getJson } from './client';
+
+/** @returns {Promise<import('./schema').components['schemas']['AlertList']>} */
+export const listAlerts = options => getJson('/alerts', options);

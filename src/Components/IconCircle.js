@@ -1,0 +1,25 @@
+import { useTheme } from '@rneui/themed';
+import { StyleSheet, View } from 'react-native';
+import { AppIcon } from './AppIcon';
+
+/** An icon, or children, on a circle. tone is primary, success, warning, error, teal, violet or secondaryText. */
+export const IconCircle = ({ icon, tone = 'primary', size = 44, children }) => {
+  const { theme } = useTheme();
+  const circle = {
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+    backgroundColor: theme.colors[`${tone}Tint`],
+  };
+  return (
+    <View aria-hidden style={[styles.container, circle]}>
+      {children ?? (
+        <AppIcon name={icon} color={tone} size={Math.max(24, size * 0.48)} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,74 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import { createQueryClient } from '../queryClient';
+import { openAccountStorage } from './accountStorage';
+
+export const USER_QUERY_KEY = ['user'];
+
+/**
+ * @typedef {object} Account
+ * @property {string} userId
+ * @property {import('./accountStorage').AccountStorage} storage
+ * @property {import('@tanstack/react-query').QueryClient} queryClient Holds this account's server data only.
+ * @property {(user: object) => Promise<void>} saveUser
+ * @property {(options: {deletesCache: boolean}) => Promise<void>} close
+ */
+
+const keepUnchanged = value => value;
+
+// Encryption runs in JavaScript, so only the first page of a list is persisted.
+const keepFirstPage = data =>
+  data.pages
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+
+/**
+ * Opens an account's encrypted storage and restores its cached queries.
+ *
+ * @returns {Promise<Account>}
+ */
+export const openAccount = async (secureStorage, userId) => {
+  const storage = await openAccountStorage(secureStorage, userId);
+  const queryClient = createQueryClient();
+  queryClient.setQueryDefaults(USER_QUERY_KEY, { meta: { isPersisted: true } });
+  const persistence = {
+    queryClient,
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'cache',
+      serialize: keepUnchanged,
+      deserialize: keepUnchanged,
+    }),
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: query =>
+        Boolean(query.meta?.isPersisted) && query.state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+      serializeData: keepFirstPage,
+    },
+  };
+  // An unreadable cache is deleted by the library and refetched; it must not block sign-in.
+  await persistQueryClientRestore(persistence).catch(() => queryClient.clear());
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  const stopPersisting = persistQueryClientSubscribe(persistence);
+
+  return {
+    userId,
+    storage,
+    queryClient,
+    saveUser: user => {
+      queryClient.setQueryData(USER_QUERY_KEY, user);
+      return persistQueryClientSave(persistence);
+    },
+    close: async ({ deletesCache }) => {
+      stopPersisting();
+      if (deletesCache) {
+        await persistence.persister.removeClient();
+      }
+    },
+  };
+};

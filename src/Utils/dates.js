@@ -1,0 +1,58 @@
+import moment from 'moment';
+import { i18n } from '../Locales/i18n';
+
+const API_DATE_FORMAT = 'YYYY-MM-DD';
+const TYPED_DATE_PATTERNS = [
+  /^(\d{1,2})[/.\-\s](\d{1,2})[/.\-\s](\d{4})$/,
+  /^(\d{2})(\d{2})(\d{4})$/,
+];
+
+/** Returns the phone's current date as YYYY-MM-DD. */
+export const getToday = () => moment().format(API_DATE_FORMAT);
+
+/** Returns the calendar days from today to date; negative for a past date. */
+export const countDaysUntil = (date, today = getToday()) =>
+  moment.utc(date).diff(moment.utc(today), 'days');
+
+/** Returns month/day/year text as YYYY-MM-DD, or null if it is not a real date. */
+export const parseTypedDate = text => {
+  const match = TYPED_DATE_PATTERNS.map(pattern =>
+    pattern.exec(text.trim()),
+  ).find(Boolean);
+  if (!match) {
+    return null;
+  }
+  const [month, day, year] = match.slice(1).map(Number);
+  const date = moment.utc([year, month - 1, day]);
+  return date.isValid() ? date.format(API_DATE_FORMAT) : null;
+};
+
+/** Inserts the slashes of MM/DD/YYYY, which a number pad lacks. Other spellings stay as typed. */
+export const insertDateSlashes = text =>
+  text
+    .replace(/^(\d{2})(\d{1,6})$/, '$1/$2')
+    .replace(/^(\d{2}\/\d{2})(\d{1,4})$/, '$1/$2');
+
+/** Formats a YYYY-MM-DD date, or an RFC 3339 time in the phone's zone, with a `dateFormats` key. */
+export const formatDate = (value, format = 'medium') =>
+  moment(value)
+    .locale(i18n.language)
+    .format(i18n.t(`dateFormats.${format}`));
+
+/** Formats a month and day, with the year when it is not the current one. */
+export const formatShortDate = value =>
+  formatDate(
+    value,
+    moment(value).isSame(moment(), 'year') ? 'short' : 'medium',
+  );
+
+/** Returns "today", "tomorrow", "in 8 days" or "3 days ago". */
+export const formatRelativeDays = date => {
+  const dayCount = countDaysUntil(date);
+  if (dayCount === 0) {
+    return i18n.t('relativeDays.today');
+  }
+  return dayCount > 0
+    ? i18n.t('relativeDays.future', { count: dayCount })
+    : i18n.t('relativeDays.past', { count: -dayCount });
+};

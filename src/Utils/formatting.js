@@ -1,0 +1,19 @@
+const NO_BREAK_SPACE = '\u00A0';
+const WORD_JOINER = '\u2060';
+
+/** Keeps a number that contains spaces or hyphens on one line. */
+export const preventLineBreaks = text =>
+  text.replaceAll(' ', NO_BREAK_SPACE).replaceAll('-', `-${WORD_JOINER}`);
+
+export const formatCaseNumber = caseNumber =>
+  preventLineBreaks(caseNumber.replace(/^(\d{3})(\d{3})(\d{3})$/, '$1 $2 $3'));
+
+export const formatPhone = phone =>
+  preventLineBreaks(phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3'));
+
+/** Formats cents as dollars, omitting ".00". */
+export const formatMoney = amountCents =>
+  `$${(amountCents / 100)
+    .toFixed(2)
+    .replace(/\.00$/, '')
+    .replace(/\B(?=(\d{3})+(?!\d))/g, ',')}`;
