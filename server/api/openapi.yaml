@@ -128,7 +128,12 @@ paths:
   /auth/logout:
     post:
       operationId: logout
-      summary: Revoke the session
+      summary: Revoke the session and remove its push token
+      parameters:
+        - name: keepPushToken
+          in: query
+          description: Set at the idle timeout, so that alerts still reach the device.
+          schema: { type: boolean }
       responses:
         '204':
           description: No content

@@ -40,8 +40,14 @@ func (h handlers) KeepSessionAlive(context.Context, KeepSessionAliveRequestObjec
 	return KeepSessionAlive204Response{}, nil
 }
 
-func (h handlers) Logout(ctx context.Context, _ LogoutRequestObject) (LogoutResponseObject, error) {
-	return Logout204Response{}, h.Sessions.RevokeSession(h.DB.WithContext(ctx), getPrincipal(ctx).SessionID)
+func (h handlers) Logout(ctx context.Context, request LogoutRequestObject) (LogoutResponseObject, error) {
+	principal := getPrincipal(ctx)
+	if !getValue(request.Params.KeepPushToken) {
+		if err := h.Alerts.UnregisterPushToken(ctx, principal); err != nil {
+			return nil, err
+		}
+	}
+	return Logout204Response{}, h.Sessions.RevokeSession(h.DB.WithContext(ctx), principal.SessionID)
 }
 
 func (h handlers) ChangePassword(ctx context.Context, request ChangePasswordRequestObject) (ChangePasswordResponseObject, error) {

@@ -127,7 +127,11 @@ func (s *Service) RevokeSession(tx *gorm.DB, sessionID uuid.UUID) error {
 }
 
 // RevokeOtherSessions deletes the sessions of userID except keptSessionID, which may be uuid.Nil.
+// It also deletes the push tokens of the other devices, including those whose sessions have already expired.
 func (s *Service) RevokeOtherSessions(tx *gorm.DB, userID, keptSessionID uuid.UUID) error {
+	if err := tx.Exec("DELETE FROM push_tokens WHERE user_id = ? AND session_id <> ?", userID, keptSessionID).Error; err != nil {
+		return err
+	}
 	return tx.Exec("DELETE FROM sessions WHERE user_id = ? AND id <> ?", userID, keptSessionID).Error
 }
 
