@@ -13,7 +13,8 @@ CREATE TABLE cases (
     members              jsonb NOT NULL,
     self_person_ids      jsonb NOT NULL,
     representative_ids   jsonb NOT NULL,
-    synced_at            timestamptz NOT NULL
+    synced_at            timestamptz NOT NULL,
+    has_sync_failed      boolean NOT NULL DEFAULT false
 );
 
 -- case_number has no foreign key: a limited user's link has no row in cases.
@@ -32,6 +33,8 @@ CREATE INDEX case_links_case_number ON case_links (case_number);
 CREATE TABLE feed_state (
     id           boolean PRIMARY KEY DEFAULT true CHECK (id),
     cursor       text NOT NULL DEFAULT '',
+    -- During a resynchronization, the last case number that it has refreshed; otherwise NULL.
+    resync_after text,
     caught_up_at timestamptz NOT NULL DEFAULT 'epoch',
     is_failing   boolean NOT NULL DEFAULT false
 );

@@ -12,7 +12,7 @@ import (
 // MaxLookupSize is the largest number of ids in one lookup.
 const MaxLookupSize = 500
 
-// LookupCases returns the records of up to MaxLookupSize cases. It omits unknown cases, and logs
+// LookupCases returns one record each for up to MaxLookupSize cases. It omits unknown cases, and logs
 // and omits malformed records, so that one cannot block the others.
 func (c *Client) LookupCases(ctx context.Context, caseNumbers []string) ([]CaseRecord, error) {
 	var response struct {
@@ -21,6 +21,10 @@ func (c *Client) LookupCases(ctx context.Context, caseNumbers []string) ([]CaseR
 	if err := c.sendJSON(ctx, http.MethodPost, "/cases/lookup", map[string]any{"caseNumbers": caseNumbers}, &response); err != nil {
 		return nil, err
 	}
+	pendingNumbers := make(map[string]bool, len(caseNumbers))
+	for _, caseNumber := range caseNumbers {
+		pendingNumbers[caseNumber] = true
+	}
 	records := make([]CaseRecord, 0, len(response.Items))
 	for _, item := range response.Items {
 		record, err := decodeCaseRecord(item)
@@ -28,7 +32,10 @@ func (c *Client) LookupCases(ctx context.Context, caseNumbers []string) ([]CaseR
 			slog.WarnContext(ctx, "malformed case record skipped", "error", err)
 			continue
 		}
-		records = append(records, record)
+		if pendingNumbers[record.CaseNumber] {
+			delete(pendingNumbers, record.CaseNumber)
+			records = append(records, record)
+		}
 	}
 	return records, nil
 }

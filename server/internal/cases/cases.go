@@ -36,6 +36,8 @@ type Case struct {
 	SelfPersonIDs      []string        `gorm:"serializer:json;column:self_person_ids"`
 	RepresentativeIDs  []string        `gorm:"serializer:json;column:representative_ids"`
 	SyncedAt           time.Time
+	// HasSyncFailed is set while the agency's latest record is missing, malformed or not storable.
+	HasSyncFailed bool
 }
 
 // GetHolderName returns the holder's first name and last initial.

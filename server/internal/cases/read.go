@@ -2,7 +2,9 @@ package cases
 
 import (
 	"context"
+	"errors"
 	"log/slog"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -49,7 +51,7 @@ type linkedCaseRow struct {
 const linkedCasesSQL = `
 	SELECT case_links.case_number AS link_case_number, role, verified, caught_up_at, is_failing,
 		cases.case_number, program, status, benefit_amount_cents, period, cert_end_date, renewal_due_date,
-		renewal_submitted, next_deposit_date, members, synced_at
+		renewal_submitted, next_deposit_date, members, synced_at, has_sync_failed
 	FROM case_links
 	LEFT JOIN cases ON cases.case_number = case_links.case_number AND verified
 	JOIN feed_state ON feed_state.id
@@ -70,7 +72,10 @@ func (s *Service) GetOverview(ctx context.Context, userID uuid.UUID) (Overview, 
 	refreshContext, cancel := context.WithTimeout(ctx, refreshDeadline)
 	defer cancel()
 	if err := s.RefreshCases(refreshContext, outdatedNumbers); err != nil {
-		slog.WarnContext(ctx, "case refresh failed", "error", err)
+		// The feed logs an outage once; logging it per read would flood the log.
+		if !errors.Is(err, apperror.ErrAgencyUnavailable) {
+			slog.WarnContext(ctx, "case refresh failed", "error", err)
+		}
 		return s.buildOverview(rows, true), nil
 	}
 	rows, err = s.findLinkedCaseRows(ctx, userID)
@@ -93,9 +98,10 @@ func (s *Service) findLinkedCaseRows(ctx context.Context, userID uuid.UUID) ([]l
 	return rows, err
 }
 
-// getConfirmedAt returns when the case was last known to be current: a caught-up feed confirms every case.
+// getConfirmedAt returns when the case was last known to be current: a caught-up feed confirms
+// every case whose sync has not failed.
 func (row linkedCaseRow) getConfirmedAt() time.Time {
-	if row.CaughtUpAt.After(row.SyncedAt) {
+	if !row.HasSyncFailed && row.CaughtUpAt.After(row.SyncedAt) {
 		return row.CaughtUpAt
 	}
 	return row.SyncedAt
@@ -113,13 +119,15 @@ func (s *Service) listOutdatedCaseNumbers(rows []linkedCaseRow) []string {
 
 func (s *Service) buildOverview(rows []linkedCaseRow, hasRefreshFailed bool) Overview {
 	overview := Overview{Links: make([]LinkedCase, len(rows)), Today: s.GetToday()}
+	overview.IsStale = slices.ContainsFunc(rows, func(row linkedCaseRow) bool {
+		return row.Verified && (hasRefreshFailed || row.IsFailing || row.HasSyncFailed)
+	})
 	for index, row := range rows {
 		overview.Links[index] = LinkedCase{CaseNumber: row.LinkCaseNumber, Role: row.Role}
 		if !row.Verified {
 			continue
 		}
 		overview.Links[index].Case = &rows[index].Case
-		overview.IsStale = hasRefreshFailed || row.IsFailing
 		syncedAt := row.SyncedAt
 		if overview.IsStale {
 			syncedAt = row.getConfirmedAt()

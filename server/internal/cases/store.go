@@ -1,64 +1,18 @@
 package cases
 
 import (
-	"context"
 	"slices"
 	"strings"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"bluebonnetbenefits.org/server/internal/agency"
-	"bluebonnetbenefits.org/server/internal/outbox"
 )
 
 // caseLockClass is the first key of the advisory locks on case numbers.
 const caseLockClass = 1
-
-// refreshUserCasesJob closes the gap between reading a record for a new link and committing the
-// link, during which the feed skips the case's events.
-const refreshUserCasesJob outbox.Kind[uuid.UUID] = "cases.refresh_user"
-
-// RegisterJobs registers the package's job handlers.
-func (s *Service) RegisterJobs() {
-	refreshUserCasesJob.RegisterHandler(s.Outbox, func(ctx context.Context, userID uuid.UUID) error {
-		caseNumbers, err := listLinkedCaseNumbers(s.DB.WithContext(ctx), userID)
-		if err != nil {
-			return err
-		}
-		return s.RefreshCases(ctx, caseNumbers)
-	})
-}
-
-func listLinkedCaseNumbers(tx *gorm.DB, userID uuid.UUID) ([]string, error) {
-	var caseNumbers []string
-	err := tx.Model(&CaseLink{}).Where("user_id = ?", userID).Pluck("case_number", &caseNumbers).Error
-	return caseNumbers, err
-}
-
-// RefreshCases stores the agency's current records of up to agency.MaxLookupSize cases.
-// It skips the cases that no full-access user has linked.
-func (s *Service) RefreshCases(ctx context.Context, caseNumbers []string) error {
-	db := s.DB.WithContext(ctx)
-	var trackedNumbers []string
-	err := db.Model(&CaseLink{}).Joins("JOIN users ON users.id = user_id").
-		Where("case_number IN ? AND access_level = 'full'", caseNumbers).Distinct().Pluck("case_number", &trackedNumbers).Error
-	if err != nil || len(trackedNumbers) == 0 {
-		return err
-	}
-	records, err := s.Agency.LookupCases(ctx, trackedNumbers)
-	if err != nil {
-		return err
-	}
-	return db.Transaction(func(tx *gorm.DB) error {
-		if err := lockCases(tx, trackedNumbers); err != nil {
-			return err
-		}
-		return s.storeRecords(tx, trackedNumbers, records)
-	})
-}
 
 // lockCases serializes changes to cases and their links. The fixed order prevents deadlocks.
 func lockCases(tx *gorm.DB, caseNumbers []string) error {
@@ -70,8 +24,8 @@ func lockCases(tx *gorm.DB, caseNumbers []string) error {
 // caseNumbers and runs the hooks. The caller holds the locks of caseNumbers.
 func (s *Service) storeRecords(tx *gorm.DB, caseNumbers []string, records []agency.CaseRecord) error {
 	now := s.Clock.Now()
-	var cachedCases []Case
-	if err := tx.Raw("UPDATE cases SET synced_at = ? WHERE case_number IN ? RETURNING *", now, caseNumbers).Scan(&cachedCases).Error; err != nil {
+	cachedCases, err := recordSyncResults(tx, caseNumbers, records, now)
+	if err != nil {
 		return err
 	}
 	changes := listChanges(cachedCases, records, now)
@@ -89,6 +43,22 @@ func (s *Service) storeRecords(tx *gorm.DB, caseNumbers []string, records []agen
 		return err
 	}
 	return runHooks(tx, s.AfterAccessGained, gainedLinks)
+}
+
+// recordSyncResults confirms the cached cases that have a record, flags the others, and returns both.
+func recordSyncResults(tx *gorm.DB, caseNumbers []string, records []agency.CaseRecord, now time.Time) ([]Case, error) {
+	receivedNumbers := make([]string, len(records))
+	for index, record := range records {
+		receivedNumbers[index] = record.CaseNumber
+	}
+	var cachedCases []Case
+	err := tx.Raw(`
+		UPDATE cases SET
+			has_sync_failed = (case_number IN @received) IS NOT TRUE,
+			synced_at = CASE WHEN case_number IN @received THEN @now ELSE synced_at END
+		WHERE case_number IN @requested RETURNING *`,
+		map[string]any{"requested": caseNumbers, "received": receivedNumbers, "now": now}).Scan(&cachedCases).Error
+	return cachedCases, err
 }
 
 func listChanges(cachedCases []Case, records []agency.CaseRecord, syncedAt time.Time) []Change {
