@@ -100,6 +100,10 @@ func (s *Server) completeRecord(record *agency.CaseRecord, household *Household)
 	if record.RepresentativeIDs == nil {
 		record.RepresentativeIDs = []string{household.Representative.PersonID}
 	}
+	for index := range record.Letters {
+		letter := &record.Letters[index]
+		letter.ID, letter.SentAt = cmp.Or(letter.ID, rand.Text()), cmp.Or(letter.SentAt, s.clock.Now())
+	}
 	if record.StatusChanges == nil {
 		record.StatusChanges = []agency.StatusChange{{Status: record.Status, ChangedAt: s.clock.Now()}}
 	}
