@@ -1,1 +1,7 @@
-export const browserDocumentServices = { files: {} };
+import { createMemoryDocumentServices } from '../fakes/documents';
+import { BrowserPdfView } from './BrowserPdfView';
+
+export const browserDocumentServices = {
+  ...createMemoryDocumentServices(URL),
+  PdfView: BrowserPdfView,
+};
