@@ -24,6 +24,9 @@ type ChangeReport struct {
 	SubmittedAt   time.Time
 }
 
+// GetSubmittedAt implements submission.Model.
+func (r *ChangeReport) GetSubmittedAt() time.Time { return r.SubmittedAt }
+
 // ScopeVisibleTo selects the change reports that userID may list.
 func ScopeVisibleTo(userID uuid.UUID) func(*gorm.DB) *gorm.DB {
 	return submission.ScopeVisibleTo(tableName, userID)

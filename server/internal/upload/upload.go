@@ -33,6 +33,9 @@ type Upload struct {
 	CreatedAt time.Time
 }
 
+// GetSubmittedAt implements submission.Model.
+func (u *Upload) GetSubmittedAt() time.Time { return u.CreatedAt }
+
 // ListBlobKeys returns the key of each stored page, in order. A web upload has none.
 func (u *Upload) ListBlobKeys() []string {
 	if u.Channel != AppChannel {
