@@ -89,7 +89,8 @@ func (h *Hub) waitForSubscription() {
 func (h *Hub) addSocket(added *socket) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	sockets := append(h.socketsByUserID[added.userID], added)
+	sockets := h.socketsByUserID[added.userID]
+	sockets = append(sockets, added)
 	if len(sockets) > maxSocketsPerUser {
 		sockets[0].requestClose(closeReplaced)
 		sockets = slices.Delete(sockets, 0, 1)
