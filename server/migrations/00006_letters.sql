@@ -5,9 +5,7 @@ CREATE TABLE letters (
     title       text NOT NULL,
     form_number text NOT NULL DEFAULT '',
     request_id  text NOT NULL DEFAULT '',
-    sent_at     timestamptz NOT NULL,
-    -- NULL until the PDF is in the blob store.
-    pdf_key     text UNIQUE
+    sent_at     timestamptz NOT NULL
 );
 CREATE INDEX letters_case_number_sent_at ON letters (case_number, sent_at DESC, id DESC);
 
@@ -18,5 +16,12 @@ CREATE TABLE letter_reads (
 );
 CREATE INDEX letter_reads_letter_id ON letter_reads (letter_id);
 
+-- A row precedes its blob and outlives its letter, so a NULL letter_id marks a blob to delete.
+CREATE TABLE letter_pdfs (
+    blob_key   text PRIMARY KEY,
+    letter_id  text UNIQUE REFERENCES letters ON DELETE SET NULL,
+    created_at timestamptz NOT NULL
+);
+
 -- +goose Down
-DROP TABLE letter_reads, letters;
+DROP TABLE letter_pdfs, letter_reads, letters;

@@ -1,4 +1,50 @@
 package httpapi
 
+import (
+	"bytes"
+	"context"
+
+	"github.com/gofiber/fiber/v2"
+
+	"bluebonnetbenefits.org/server/internal/calendar"
+	"bluebonnetbenefits.org/server/internal/letter"
+)
+
 // LetterServices are the services behind letters.
-type LetterServices struct{}
+type LetterServices struct {
+	Letters *letter.Service
+}
+
+// letterPDFResponse replaces the generated response, which copies the whole body into Fiber's buffer.
+type letterPDFResponse []byte
+
+func (content letterPDFResponse) VisitGetLetterPdfResponse(c *fiber.Ctx) error {
+	return c.Type("pdf").SendStream(bytes.NewReader(content), len(content))
+}
+
+func convertLetter(stored letter.Letter) Letter {
+	return Letter{
+		ID: stored.ID, CaseNumber: stored.CaseNumber, Program: Program(stored.Program), Title: stored.Title,
+		NoticeType: NoticeType(stored.GetNoticeType()), RequestID: omitZero(stored.RequestID),
+		SentAt: calendar.GetDate(stored.SentAt), Read: stored.IsRead,
+	}
+}
+
+func (h handlers) ListLetters(ctx context.Context, request ListLettersRequestObject) (ListLettersResponseObject, error) {
+	list, err := h.Letters.ListLetters(ctx, getPrincipal(ctx), getValue(request.Params.CaseNumber), request.Params.Cursor)
+	return ListLetters200JSONResponse{Items: mapSlice(list.Items, convertLetter), NextCursor: list.NextCursor, Stale: list.IsStale, SyncedAt: list.SyncedAt}, err
+}
+
+func (h handlers) GetLetter(ctx context.Context, request GetLetterRequestObject) (GetLetterResponseObject, error) {
+	stored, err := h.Letters.GetLetter(ctx, getPrincipal(ctx), request.ID)
+	return GetLetter200JSONResponse(convertLetter(stored)), err
+}
+
+func (h handlers) GetLetterPdf(ctx context.Context, request GetLetterPdfRequestObject) (GetLetterPdfResponseObject, error) {
+	content, err := h.Letters.GetPDF(ctx, getPrincipal(ctx), request.ID)
+	return letterPDFResponse(content), err
+}
+
+func (h handlers) MarkLetterRead(ctx context.Context, request MarkLetterReadRequestObject) (MarkLetterReadResponseObject, error) {
+	return MarkLetterRead204Response{}, h.Letters.MarkRead(ctx, getPrincipal(ctx), request.ID)
+}
