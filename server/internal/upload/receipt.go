@@ -17,11 +17,11 @@ var (
 	pageCountLabel = locale.Text{English: "Pages", Spanish: "Páginas"}
 
 	docTypeNames = map[string]locale.Text{
-		"pay_stub":  {English: "Pay stub", Spanish: "Talón de pago"},
+		"pay_stub":  {English: "Proof of income", Spanish: "Comprobante de ingresos"},
 		"id":        {English: "ID", Spanish: "Identificación"},
 		"residency": {English: "Proof of address", Spanish: "Comprobante de domicilio"},
 		"medical":   {English: "Medical document", Spanish: "Documento médico"},
-		"expense":   {English: "Bill or expense", Spanish: "Factura o gasto"},
+		"expense":   {English: "Proof of expenses", Spanish: "Comprobante de gastos"},
 		"other":     {English: "Other document", Spanish: "Otro documento"},
 	}
 )
