@@ -21,14 +21,23 @@ export const useCase = caseNumber => {
 };
 
 // A link decides which letters, tasks and alerts the user has, so a change invalidates every query.
-const useLinkMutation = mutationFn => {
+
+/** Settles after the refetch, so that the next screen finds the case in the list. */
+export const useLinkCase = () => {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn,
+    mutationFn: linkCase,
     onSuccess: () => queryClient.invalidateQueries(),
   });
 };
 
-export const useLinkCase = () => useLinkMutation(linkCase);
-
-export const useUnlinkCase = () => useLinkMutation(unlinkCase);
+/** Settles before the refetch, which unmounts the case's screen content. */
+export const useUnlinkCase = () => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: unlinkCase,
+    onSuccess: () => {
+      queryClient.invalidateQueries();
+    },
+  });
+};

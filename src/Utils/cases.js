@@ -32,6 +32,16 @@ export const hasAmount = linkedCase =>
   !isHealthProgram(linkedCase) &&
   linkedCase.benefitAmountCents !== undefined;
 
+/**
+ * Returns the agency's next deposit date, unless a cached one has passed.
+ *
+ * @param {Case} linkedCase
+ */
+export const getNextDepositDate = linkedCase =>
+  hasAmount(linkedCase) && linkedCase.nextDepositDate >= getToday()
+    ? linkedCase.nextDepositDate
+    : undefined;
+
 /** Returns "Case 104 382 917". */
 export const getCaseNumberLabel = caseNumber =>
   i18n.t('case.numberLabel', { caseNumber: formatCaseNumber(caseNumber) });

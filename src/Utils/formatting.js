@@ -9,7 +9,11 @@ export const formatCaseNumber = caseNumber =>
   preventLineBreaks(caseNumber.replace(/^(\d{3})(\d{3})(\d{3})$/, '$1 $2 $3'));
 
 export const formatPhone = phone =>
-  preventLineBreaks(phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3'));
+  preventLineBreaks(
+    phone
+      .replace(/^(\d)(1)(1)$/, '$1-$2-$3')
+      .replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3'),
+  );
 
 /** Formats cents as dollars, omitting ".00". */
 export const formatMoney = amountCents =>

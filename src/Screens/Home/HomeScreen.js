@@ -2,10 +2,19 @@ import { makeStyles, useTheme } from '@rneui/themed';
 import { useQueryClient } from '@tanstack/react-query';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ContactPrompt } from '../../Components/ContactPrompt';
 import { Column } from '../../Components/Layout';
 import { QueueBanner } from '../../Components/QueueBanner';
 import { useRefreshControl } from '../../Components/Screen/useRefreshControl';
+import {
+  ConnectionBanner,
+  LastUpdated,
+} from '../../Components/States/QueryStatus';
+import { TaskSection } from '../../Components/Tasks/TaskSection';
+import { useCasesQuery } from '../../Hooks/cases';
+import { useTasksQuery } from '../../Hooks/tasks';
 import { HEADER_OVERLAP, HomeHeader } from './Sections/HomeHeader';
+import { SummaryCard } from './Sections/SummaryCard';
 import { TileGrid } from './Sections/TileGrid';
 
 export const HomeScreen = () => {
@@ -13,6 +22,12 @@ export const HomeScreen = () => {
   const { spacing } = useTheme().theme;
   const insets = useSafeAreaInsets();
   const queryClient = useQueryClient();
+  const casesQuery = useCasesQuery();
+  // Starts the request now, in parallel with the cases, rather than when the To do list mounts.
+  useTasksQuery();
+  const hasVerifiedCase = casesQuery.data?.items.some(
+    linkedCase => linkedCase.verified,
+  );
   const refreshControl = useRefreshControl(() =>
     queryClient.invalidateQueries(),
   );
@@ -25,8 +40,13 @@ export const HomeScreen = () => {
       >
         <HomeHeader />
         <Column gap="md" style={styles.content}>
+          <SummaryCard casesQuery={casesQuery} />
+          {casesQuery.data && <ConnectionBanner query={casesQuery} />}
           <QueueBanner />
+          {hasVerifiedCase && <TaskSection />}
           <TileGrid />
+          <ContactPrompt />
+          {casesQuery.data && <LastUpdated query={casesQuery} />}
         </Column>
       </ScrollView>
     </View>
