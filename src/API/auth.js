@@ -15,9 +15,50 @@ export const register = registration =>
 export const login = ({ username, password }) =>
   sendJson('post', '/auth/login', { username, password }, PUBLIC);
 
-/** Takes the token as a parameter, because the app has already ended the session locally. */
-export const logout = token =>
+/** @returns {Promise<Session>} */
+export const loginWithDevice = ({ id, secret }) =>
+  sendJson('post', '/auth/device', { id, secret }, PUBLIC);
+
+export const keepSessionAlive = () => sendJson('post', '/auth/keepalive');
+
+// The functions that take a token also run after the app has ended the session locally.
+const buildTokenConfig = token => ({
+  ...PUBLIC,
+  headers: { Authorization: `Bearer ${token}` },
+});
+
+export const logout = (token, { keepPushToken }) =>
   sendJson('post', '/auth/logout', undefined, {
-    ...PUBLIC,
-    headers: { Authorization: `Bearer ${token}` },
+    ...buildTokenConfig(token),
+    params: { keepPushToken },
   });
+
+/** @returns {Promise<import('./schema').components['schemas']['DeviceCredential']>} */
+export const createDeviceCredential = () =>
+  sendJson('post', '/me/device-credentials');
+
+export const deleteDeviceCredential = (token, id) =>
+  sendJson(
+    'delete',
+    `/me/device-credentials/${id}`,
+    undefined,
+    buildTokenConfig(token),
+  );
+
+export const changePassword = ({ currentPassword, newPassword }) =>
+  sendJson('post', '/auth/password', { currentPassword, newPassword });
+
+/** @param {{email: string} | {phone: string}} contact */
+export const recoverUsername = contact =>
+  sendJson('post', '/auth/recover/username', contact, PUBLIC);
+
+export const sendPasswordResetCode = ({ username, channel }) =>
+  sendJson('post', '/auth/recover/password', { username, channel }, PUBLIC);
+
+export const resetPassword = ({ username, code, newPassword, dateOfBirth }) =>
+  sendJson(
+    'post',
+    '/auth/recover/password/confirm',
+    { username, code, newPassword, dateOfBirth },
+    PUBLIC,
+  );

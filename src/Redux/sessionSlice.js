@@ -7,6 +7,7 @@ const sessionSlice = createSlice({
     userId: null,
     token: null,
     endReason: null,
+    hasWaitingItems: false,
   },
   reducers: {
     sessionStarted: (state, { payload: { userId, token } }) => ({
@@ -14,12 +15,18 @@ const sessionSlice = createSlice({
       userId,
       token,
       endReason: null,
+      hasWaitingItems: false,
     }),
-    sessionEnded: (state, { payload: { endReason } }) => ({
+    tokenReceived: (state, { payload: token }) => ({ ...state, token }),
+    sessionEnded: (
+      state,
+      { payload: { endReason, hasWaitingItems = false } },
+    ) => ({
       isRestoring: false,
       userId: null,
       token: null,
       endReason,
+      hasWaitingItems,
     }),
   },
   selectors: {
@@ -28,10 +35,18 @@ const sessionSlice = createSlice({
     /** Null while signed out, and after an offline sign-in until the server accepts it. */
     selectToken: state => state.token,
     selectEndReason: state => state.endReason,
+    /** Whether the session that ended left unsent items on the phone. */
+    selectHasWaitingItems: state => state.hasWaitingItems,
   },
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { sessionStarted, sessionEnded } = sessionSlice.actions;
-export const { selectIsRestoring, selectUserId, selectToken, selectEndReason } =
-  sessionSlice.selectors;
+export const { sessionStarted, tokenReceived, sessionEnded } =
+  sessionSlice.actions;
+export const {
+  selectIsRestoring,
+  selectUserId,
+  selectToken,
+  selectEndReason,
+  selectHasWaitingItems,
+} = sessionSlice.selectors;

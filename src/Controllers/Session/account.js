@@ -5,15 +5,18 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { createQueryClient } from '../queryClient';
-import { openAccountStorage } from './accountStorage';
+import { openAccountStorage, removeAccountItem } from './accountStorage';
 
 export const USER_QUERY_KEY = ['user'];
+
+const CACHE_ITEM_NAME = 'cache';
 
 /**
  * @typedef {object} Account
  * @property {string} userId
  * @property {import('./accountStorage').AccountStorage} storage
  * @property {import('@tanstack/react-query').QueryClient} queryClient Holds this account's server data only.
+ * @property {() => import('../../API/user').User | undefined} getUser
  * @property {(user: object) => Promise<void>} saveUser
  * @property {(options: {deletesCache: boolean}) => Promise<void>} close
  */
@@ -25,6 +28,9 @@ const keepFirstPage = data =>
   data.pages
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
+
+export const deleteAccountCache = userId =>
+  removeAccountItem(userId, CACHE_ITEM_NAME);
 
 /**
  * Opens an account's encrypted storage and restores its cached queries.
@@ -39,7 +45,7 @@ export const openAccount = async (secureStorage, userId) => {
     queryClient,
     persister: createAsyncStoragePersister({
       storage,
-      key: 'cache',
+      key: CACHE_ITEM_NAME,
       serialize: keepUnchanged,
       deserialize: keepUnchanged,
     }),
@@ -60,6 +66,7 @@ export const openAccount = async (secureStorage, userId) => {
     userId,
     storage,
     queryClient,
+    getUser: () => queryClient.getQueryData(USER_QUERY_KEY),
     saveUser: user => {
       queryClient.setQueryData(USER_QUERY_KEY, user);
       return persistQueryClientSave(persistence);

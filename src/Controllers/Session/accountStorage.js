@@ -10,6 +10,9 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const KEY_BYTES = 32;
+const ACCOUNTS_PREFIX = 'account.';
+
+const getPrefix = userId => `${ACCOUNTS_PREFIX}${userId}.`;
 
 /**
  * @typedef {object} AccountStorage
@@ -24,13 +27,22 @@ const removeItemsWithPrefix = async prefix => {
   await AsyncStorage.removeMany(keys.filter(key => key.startsWith(prefix)));
 };
 
+export const hasAnyAccountItem = async () =>
+  (await AsyncStorage.getAllKeys()).some(key =>
+    key.startsWith(ACCOUNTS_PREFIX),
+  );
+
+/** Deletes an item of an account that need not be open. */
+export const removeAccountItem = (userId, name) =>
+  AsyncStorage.removeItem(getPrefix(userId) + name);
+
 /**
  * Opens the storage of one account: AES-256-GCM values in AsyncStorage, with the key in the keystore.
  *
  * @returns {Promise<AccountStorage>}
  */
 export const openAccountStorage = async (secureStorage, userId) => {
-  const prefix = `account.${userId}.`;
+  const prefix = getPrefix(userId);
   const keyName = `storageKey.${userId}`;
   let keyHex = await secureStorage.getItem(keyName);
   if (!keyHex) {
@@ -53,7 +65,7 @@ export const openAccountStorage = async (secureStorage, userId) => {
         prefix + name,
         bytesToHex(cipher.encrypt(utf8ToBytes(JSON.stringify(value)))),
       ),
-    removeItem: name => AsyncStorage.removeItem(prefix + name),
+    removeItem: name => removeAccountItem(userId, name),
     destroy: async () => {
       await removeItemsWithPrefix(prefix);
       await secureStorage.removeItem(keyName);

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { SwitchRow } from '../../../Components/SwitchRow';
+import { showToast } from '../../../Components/Toasts';
+import {
+  useDeviceUnlockStatus,
+  useSetDeviceUnlock,
+} from '../../../Hooks/deviceUnlock';
+import { getErrorMessage } from '../../../Utils/errorMessages';
+
+const showFailure = error => {
+  if (error.code !== 'unlock_canceled') {
+    showToast(getErrorMessage(error), 'error');
+  }
+};
+
+export const DeviceUnlockRow = () => {
+  const { t } = useTranslation();
+  const status = useDeviceUnlockStatus();
+  const { mutate, isPending } = useSetDeviceUnlock();
+  return (
+    <SwitchRow
+      icon="fingerprint"
+      tone="violet"
+      title={t('deviceUnlock.title')}
+      subtitle={t('deviceUnlock.hint')}
+      aria-busy={isPending}
+      isOn={Boolean(status?.isEnabled)}
+      onChange={isOn => !isPending && mutate(isOn, { onError: showFailure })}
+    />
+  );
+};

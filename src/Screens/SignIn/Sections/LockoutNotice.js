@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { AppButton } from '../../../Components/AppButton';
+import { RowCard } from '../../../Components/Card';
+import { HelpLineRow } from '../../../Components/HelpOptions';
+import { Notice } from '../../../Components/Notice';
+import { formatRetryTime } from '../../../Utils/errorMessages';
+
+export const LockoutNotice = ({ lockedUntil, onReset }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice
+        tone="error"
+        icon="lock-clock"
+        title={t('signIn.lockedTitle', { when: formatRetryTime(lockedUntil) })}
+        message={t('signIn.lockedMessage')}
+        isAnnounced
+      >
+        <AppButton
+          title={t('signIn.resetPassword')}
+          variant="outline"
+          onPress={onReset}
+        />
+      </Notice>
+      <RowCard>
+        <HelpLineRow />
+      </RowCard>
+    </>
+  );
+};
