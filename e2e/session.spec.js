@@ -98,7 +98,8 @@ test('a restart after the timeout never renders a cached screen', async ({
   page,
 }) => {
   await signInHolder({ app, backend, page });
-  await page.goto('about:blank');
+  // Leaving the page stands for a closed app.
+  await page.goto(new URL('/api/healthz', page.url()).href);
   await page.clock.fastForward(16 * MINUTE_MS);
   await page.addInitScript(() => {
     window.renderedText = '';

@@ -17,7 +17,6 @@ const CACHE_ITEM_NAME = 'cache';
  * @property {import('./accountStorage').AccountStorage} storage
  * @property {import('@tanstack/react-query').QueryClient} queryClient Holds this account's server data only.
  * @property {() => import('../../API/user').User | undefined} getUser
- * @property {(user: object) => Promise<void>} saveUser
  * @property {(options: {deletesCache: boolean}) => Promise<void>} close
  */
 
@@ -35,9 +34,10 @@ export const deleteAccountCache = userId =>
 /**
  * Opens an account's encrypted storage and restores its cached queries.
  *
+ * @param {import('../../API/user').User} [currentUser] Replaces the cached user.
  * @returns {Promise<Account>}
  */
-export const openAccount = async (secureStorage, userId) => {
+export const openAccount = async (secureStorage, userId, currentUser) => {
   const storage = await openAccountStorage(secureStorage, userId);
   const queryClient = createQueryClient();
   queryClient.setQueryDefaults(USER_QUERY_KEY, { meta: { isPersisted: true } });
@@ -60,6 +60,11 @@ export const openAccount = async (secureStorage, userId) => {
   // An unreadable cache is deleted by the library and refetched; it must not block sign-in.
   await persistQueryClientRestore(persistence).catch(() => queryClient.clear());
   await queryClient.invalidateQueries({ refetchType: 'none' });
+  if (currentUser) {
+    // Writes after the first are throttled, and a session cannot be restored without its user.
+    queryClient.setQueryData(USER_QUERY_KEY, currentUser);
+    persistQueryClientSave(persistence);
+  }
   const stopPersisting = persistQueryClientSubscribe(persistence);
 
   return {
@@ -67,10 +72,6 @@ export const openAccount = async (secureStorage, userId) => {
     storage,
     queryClient,
     getUser: () => queryClient.getQueryData(USER_QUERY_KEY),
-    saveUser: user => {
-      queryClient.setQueryData(USER_QUERY_KEY, user);
-      return persistQueryClientSave(persistence);
-    },
     close: async ({ deletesCache }) => {
       stopPersisting();
       if (deletesCache) {

@@ -57,10 +57,9 @@ export const createSessionLifecycle = ({ secureStorage, store }) => {
   /** @param {import('../../API/auth').Session} session */
   const startSession = async ({ token, user }) => {
     const [openedAccount] = await Promise.all([
-      openAccount(secureStorage, user.id),
+      openAccount(secureStorage, user.id, user),
       saveSession(token, user.id),
     ]);
-    openedAccount.saveUser(user);
     activateAccount(openedAccount, token, Date.now());
   };
 
@@ -86,11 +85,9 @@ export const createSessionLifecycle = ({ secureStorage, store }) => {
 
   /** Gives an offline session the token that the server has issued for it. */
   const attachToken = async ({ token, user }) => {
-    const { queryClient, saveUser } = account;
     pendingSignIn = null;
-    saveUser(user);
     store.dispatch(tokenReceived(token));
-    queryClient.invalidateQueries();
+    account.queryClient.invalidateQueries();
     await saveSession(token, user.id);
   };
 
