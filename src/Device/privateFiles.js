@@ -10,7 +10,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 
 // The picker and the resizer name their output with a UUID, in the temporary and the cache directory.
-const LEFTOVER_IMAGE_NAME =
+const TEMPORARY_IMAGE_NAME =
   /^(rn_image_picker_lib_temp_)?[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\.(jpe?g|png|gif|hei[cf]|webp)$/i;
 
 // iOS moves the app's container on an update, so only a page's file name is ever stored.
@@ -59,8 +59,12 @@ export const privateFiles = {
 
   deleteAccountFiles: userId => deleteIfPresent(getAccountDirectory(userId)),
 
-  /** Deletes a temporary image that camera or imageProcessor returned. */
-  deleteImage: uri => deleteIfPresent(uri),
+  /** Deletes a temporary image of camera or imageProcessor. An Android gallery may return the user's own file, which stays. */
+  deleteImage: async uri => {
+    if (TEMPORARY_IMAGE_NAME.test(uri.split('/').pop())) {
+      await deleteIfPresent(uri);
+    }
+  },
 
   /** Deletes the temporary images of a process that ended while it was adding a page. */
   deleteLeftoverImages: async () => {
@@ -68,7 +72,7 @@ export const privateFiles = {
       const files = await readDir(directory);
       await Promise.all(
         files
-          .filter(file => LEFTOVER_IMAGE_NAME.test(file.name))
+          .filter(file => TEMPORARY_IMAGE_NAME.test(file.name))
           .map(file => unlink(file.path)),
       );
     }
