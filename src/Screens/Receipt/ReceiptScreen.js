@@ -14,7 +14,7 @@ export const ReceiptScreen = ({ navigation, route }) => {
   const { kind, id, queueItemId } = route.params;
   const queueItem = useQueueItem(queueItemId);
   const recordId = useSelector(
-    state => id ?? selectRecordId(state, queueItemId),
+    state => selectRecordId(state, queueItemId) ?? id,
   );
   if (queueItem) {
     return <QueuedReceipt item={queueItem} />;
