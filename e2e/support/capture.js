@@ -39,9 +39,11 @@ const MAX_SCREENSHOT_HEIGHT = 2400;
 // The viewport grows to the content, so that the picture shows what the user would scroll to.
 const saveScreenshot = async (page, filePath) => {
   const viewport = page.viewportSize();
+  // An open sheet keeps the position that it measured, so the viewport must not change under it.
+  const hasSheet = (await page.getByRole('dialog').count()) > 0;
   const height = Math.min(
     MAX_SCREENSHOT_HEIGHT,
-    viewport.height + (await page.evaluate(measureHiddenHeight)),
+    viewport.height + (hasSheet ? 0 : await page.evaluate(measureHiddenHeight)),
   );
   await page.setViewportSize({ ...viewport, height });
   // Two identical consecutive frames show that the layout has settled.

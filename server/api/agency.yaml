@@ -301,7 +301,7 @@ components:
   schemas:
     CaseRecord:
       type: object
-      description: The whole current state of a case.
+      description: The whole current state of a case. The server deletes a letter that the record omits. Letter ids are unique across cases.
       required:
         [
           caseNumber,

@@ -10,7 +10,11 @@ import { ErrorState } from '../../../Components/States/ErrorState';
 import { LoadingState } from '../../../Components/States/LoadingState';
 import { useHasFullAccess } from '../../../Hooks/user';
 import { ROUTES } from '../../../Navigation/routes';
-import { formatRelativeDays, formatShortDate } from '../../../Utils/dates';
+import {
+  formatRelativeDays,
+  formatShortDate,
+  getToday,
+} from '../../../Utils/dates';
 import { FeaturedCase } from '../Items/FeaturedCase';
 import { buildSummary } from '../summary';
 
@@ -61,7 +65,11 @@ const BenefitsCard = ({ verifiedCases }) => {
             )}
             {nextRenewal && (
               <LabeledValue
-                label={t('home.nextRenewal')}
+                label={
+                  nextRenewal.date < getToday()
+                    ? t('home.missedRenewal')
+                    : t('home.nextRenewal')
+                }
                 value={`${formatShortDate(nextRenewal.date)} · ${t(`programs.short.${nextRenewal.program}`)}`}
               />
             )}
