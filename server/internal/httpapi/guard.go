@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"errors"
 	"strings"
+	"sync"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -21,11 +22,13 @@ var (
 	errContentEncoding = apperror.New(apperror.Malformed, "malformed_request", "Content-Encoding is not supported")
 
 	routePatternReplacer = strings.NewReplacer("{", ":", "}", "")
+
+	loadOpenAPI = sync.OnceValues(func() (*openapi3.T, error) { return openapi3.NewLoader().LoadFromData(api.OpenAPI) })
 )
 
 // registerGuards adds, ahead of each generated route, the authentication and validation that openapi.yaml declares.
 func registerGuards(app *fiber.App, sessions *session.Service) error {
-	document, err := openapi3.NewLoader().LoadFromData(api.OpenAPI)
+	document, err := loadOpenAPI()
 	if err != nil {
 		return err
 	}

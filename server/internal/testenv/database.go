@@ -10,10 +10,10 @@ import (
 	"io/fs"
 	"os"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"bluebonnetbenefits.org/server/dev/localstore"
@@ -28,70 +28,114 @@ var (
 	redisURL    = cmp.Or(os.Getenv("REDIS_URL"), "redis://127.0.0.1:6379")
 )
 
-var getTemplateName = sync.OnceValues(createTemplate)
+// snapshotSQL copies the migrated rows to schema snapshot. snapshot.restore_rows() puts them back,
+// and raises an error if a test has changed the schema.
+const snapshotSQL = `
+	CREATE SCHEMA snapshot;
+	CREATE VIEW snapshot.current_schema_digest AS
+		SELECT md5(string_agg(name, ',' ORDER BY name)) AS digest FROM (
+			SELECT relname || '.' || attname FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid WHERE relnamespace = 'public'::regnamespace
+			UNION ALL SELECT conname FROM pg_constraint WHERE connamespace = 'public'::regnamespace
+			UNION ALL SELECT tgname FROM pg_trigger WHERE NOT tgisinternal
+		) AS objects (name);
+	CREATE TABLE snapshot.schema_digest AS TABLE snapshot.current_schema_digest;
+	CREATE VIEW snapshot.table_names AS
+		SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'goose_db_version';
+	DO $$ DECLARE table_name text; has_rows boolean; BEGIN
+		FOR table_name IN TABLE snapshot.table_names LOOP
+			EXECUTE format('SELECT EXISTS (TABLE public.%I)', table_name) INTO has_rows;
+			IF has_rows THEN EXECUTE format('CREATE TABLE snapshot.%1$I AS TABLE public.%1$I', table_name); END IF;
+		END LOOP;
+	END $$;
+	CREATE PROCEDURE snapshot.restore_rows() LANGUAGE plpgsql AS $$ DECLARE table_name text; BEGIN
+		IF (TABLE snapshot.schema_digest) <> (TABLE snapshot.current_schema_digest) THEN RAISE 'schema has changed'; END IF;
+		FOR table_name IN TABLE snapshot.table_names LOOP
+			EXECUTE format('DELETE FROM public.%I', table_name);
+			IF to_regclass('snapshot.' || table_name) IS NOT NULL THEN
+				EXECUTE format('INSERT INTO public.%1$I TABLE snapshot.%1$I', table_name);
+			END IF;
+		END LOOP;
+	END $$`
 
-// CreateDatabase returns the URL of a migrated database that is dropped after the test.
+// CreateDatabase returns the URL of a migrated database without data, which no other test uses until this one ends.
+//
+// CREATE DATABASE and DROP DATABASE cost more than a typical test, so the databases
+// bluebonnet_test_0, bluebonnet_test_1 and so on are kept, and leased through an advisory lock.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	templateName, err := getTemplateName()
+	admin := connectAsAdmin(t)
+	name, err := leaseDatabaseName(t.Context(), admin)
 	require.NoError(t, err)
-	name := "bluebonnet_test_" + strings.ToLower(rand.Text())
-	require.NoError(t, runAsAdmin(func(ctx context.Context, admin *pgx.Conn) error {
-		_, err := localstore.CreateDatabase(ctx, admin, name, templateName)
-		return err
-	}))
-	t.Cleanup(func() {
-		require.NoError(t, runAsAdmin(func(ctx context.Context, admin *pgx.Conn) error { return localstore.DropDatabase(ctx, admin, name) }))
-	})
+	databaseURL, err := localstore.ReplaceDatabaseName(postgresURL, name)
+	require.NoError(t, err)
+	digest, err := computeMigrationsDigest()
+	require.NoError(t, err)
+
+	var isCurrent bool
+	require.NoError(t, admin.QueryRow(t.Context(),
+		"SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1 AND shobj_description(oid, 'pg_database') = $2)", name, digest).Scan(&isCurrent))
+	if !isCurrent || executeSQL(t.Context(), databaseURL, "CALL snapshot.restore_rows()") != nil {
+		recreateDatabase(t, admin, name, databaseURL)
+		_, err := admin.Exec(t.Context(), fmt.Sprintf("COMMENT ON DATABASE %s IS '%s'", name, digest))
+		require.NoError(t, err)
+	}
+	return databaseURL
+}
+
+// CreateUnmigratedDatabase returns the URL of a database without tables that is dropped after the test.
+func CreateUnmigratedDatabase(t testing.TB) string {
+	t.Helper()
+	admin, name := connectAsAdmin(t), "bluebonnet_test_"+strings.ToLower(rand.Text())
+	_, err := localstore.CreateDatabase(t.Context(), admin, name, "template0")
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, localstore.DropDatabase(context.Background(), admin, name)) })
 	databaseURL, err := localstore.ReplaceDatabaseName(postgresURL, name)
 	require.NoError(t, err)
 	return databaseURL
 }
 
-func runAsAdmin(run func(context.Context, *pgx.Conn) error) error {
-	ctx := context.Background()
-	admin, err := localstore.ConnectAsAdmin(ctx, postgresURL)
-	if err != nil {
-		return err
-	}
-	return errors.Join(run(ctx, admin), admin.Close(ctx))
+func connectAsAdmin(t testing.TB) *pgx.Conn {
+	t.Helper()
+	admin, err := localstore.ConnectAsAdmin(t.Context(), postgresURL)
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, admin.Close(context.Background())) })
+	return admin
 }
 
-// createTemplate migrates a database that is named after the migrations, so that test processes share it.
-func createTemplate() (string, error) {
-	digest, err := computeMigrationsDigest()
-	if err != nil {
-		return "", err
+// leaseDatabaseName returns the first name that no other connection has locked. Closing admin ends the lease.
+func leaseDatabaseName(ctx context.Context, admin *pgx.Conn) (string, error) {
+	for index := 0; ; index++ {
+		name := fmt.Sprintf("bluebonnet_test_%d", index)
+		var isLeased bool
+		if err := admin.QueryRow(ctx, "SELECT pg_try_advisory_lock(hashtextextended($1, 0))", name).Scan(&isLeased); err != nil || isLeased {
+			return name, err
+		}
 	}
-	name := fmt.Sprintf("bluebonnet_template_%x", digest[:8])
-	return name, runAsAdmin(func(ctx context.Context, admin *pgx.Conn) error {
-		if _, err := admin.Exec(ctx, "SELECT pg_advisory_lock(hashtext($1))", name); err != nil {
-			return err
-		}
-		isNew, err := localstore.CreateDatabase(ctx, admin, name, "template0")
-		if err != nil || !isNew {
-			return err
-		}
-		if err := migrateDatabase(ctx, name); err != nil {
-			return errors.Join(err, localstore.DropDatabase(ctx, admin, name))
-		}
-		return nil
-	})
 }
 
-func migrateDatabase(ctx context.Context, name string) error {
-	databaseURL, err := localstore.ReplaceDatabaseName(postgresURL, name)
-	if err != nil {
-		return err
-	}
+func recreateDatabase(t testing.TB, admin *pgx.Conn, name, databaseURL string) {
+	t.Helper()
+	require.NoError(t, localstore.DropDatabase(t.Context(), admin, name))
+	_, err := localstore.CreateDatabase(t.Context(), admin, name, "template0")
+	require.NoError(t, err)
+	_, err = admin.Exec(t.Context(), "ALTER DATABASE "+name+" SET synchronous_commit = off")
+	require.NoError(t, err)
 	db, err := database.Open(config.Database{DatabaseURL: databaseURL, DatabasePoolSize: 2})
+	require.NoError(t, err)
+	require.NoError(t, errors.Join(database.Migrate(t.Context(), db), database.Close(db)))
+	require.NoError(t, executeSQL(t.Context(), databaseURL, snapshotSQL))
+}
+
+func executeSQL(ctx context.Context, databaseURL, statements string) error {
+	connection, err := pgx.Connect(ctx, databaseURL)
 	if err != nil {
 		return err
 	}
-	return errors.Join(database.Migrate(ctx, db), database.Close(db))
+	_, err = connection.Exec(ctx, statements)
+	return errors.Join(err, connection.Close(ctx))
 }
 
-func computeMigrationsDigest() ([]byte, error) {
+func computeMigrationsDigest() (string, error) {
 	fileNames, err := fs.Glob(migrations.Files, "*.sql")
 	digest := sha256.New()
 	for _, fileName := range fileNames {
@@ -99,5 +143,5 @@ func computeMigrationsDigest() ([]byte, error) {
 		err = errors.Join(err, readErr)
 		digest.Write(content)
 	}
-	return digest.Sum(nil), err
+	return fmt.Sprintf("%x", digest.Sum(nil)), err
 }
