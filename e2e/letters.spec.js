@@ -114,9 +114,9 @@ test('explains an information request and links its task', async ({
   await getCard(app, 'Request for information').click();
 
   await app.expectText('letter.explanations.information_request');
-  await expect(
-    app.page.getByRole('button', { name: /pay stub.*in 10 days/i }),
-  ).toBeVisible();
+  await expect(app.getButton('tasks.document.pay_stub')).toContainText(
+    'in 10 days',
+  );
 });
 
 test('asks before a preference ends paperless, and then says that paper mail is back', async ({

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { IconButton } from '../../Components/IconButton';
 import { PagedList } from '../../Components/Screen/PagedList';
 import { Screen } from '../../Components/Screen/Screen';
@@ -9,9 +8,8 @@ import { SectionTitle } from '../../Components/SectionTitle';
 import { EmptyState } from '../../Components/States/EmptyState';
 import { useNotices } from '../../Context/NoticesContext';
 import { useAlertList, useAlertReadMarks } from '../../Hooks/alerts';
-import { useTasksQuery } from '../../Hooks/tasks';
+import { useTasks } from '../../Hooks/tasks';
 import { ROUTES } from '../../Navigation/routes';
-import { selectUnsentItems } from '../../Redux/queueSlice';
 import { getToday } from '../../Utils/dates';
 import { getAlertDestination } from './alertDestination';
 import { buildAlertRows } from './alertRows';
@@ -27,15 +25,14 @@ export const AlertsScreen = ({ navigation }) => {
     isUnreadOnly,
   });
   const { markRead, markReadThrough } = useAlertReadMarks();
-  const tasks = useTasksQuery().data?.items ?? [];
-  const unsentItems = useSelector(selectUnsentItems);
+  const { tasks } = useTasks();
   const today = getToday();
   const rows = useMemo(() => buildAlertRows(alerts, today), [alerts, today]);
   useFocusEffect(useNotices().suppressAlertToasts);
 
   const openAlert = alert => {
     markRead(alert);
-    navigation.navigate(...getAlertDestination(alert, tasks, unsentItems));
+    navigation.navigate(...getAlertDestination(alert, tasks));
   };
 
   return (

@@ -8,7 +8,7 @@ const isTaskOfAlert = (task, { type, caseNumber, requestId }) =>
     : type === 'interview' && task.type === 'interview');
 
 /** Returns the route name and params that alert opens. An alert whose task has ended opens its case. */
-export const getAlertDestination = (alert, tasks, unsentItems) => {
+export const getAlertDestination = (alert, tasks) => {
   const { caseNumber, letterId, uploadId, reportId } = alert;
   if (letterId) {
     return [ROUTES.Letter, { letterId }];
@@ -20,7 +20,5 @@ export const getAlertDestination = (alert, tasks, unsentItems) => {
     return [ROUTES.Receipt, { kind: 'report', id: reportId }];
   }
   const task = tasks.find(item => isTaskOfAlert(item, alert));
-  return task
-    ? getTaskDestination(task, unsentItems)
-    : [ROUTES.CaseDetail, { caseNumber }];
+  return task ? getTaskDestination(task) : [ROUTES.CaseDetail, { caseNumber }];
 };

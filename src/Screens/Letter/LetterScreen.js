@@ -5,7 +5,6 @@ import { ScrollView } from 'react-native';
 import { IconButton } from '../../Components/IconButton';
 import { Screen } from '../../Components/Screen/Screen';
 import { ErrorState } from '../../Components/States/ErrorState';
-import { LoadingState } from '../../Components/States/LoadingState';
 import { showToast } from '../../Components/Toasts';
 import { useDevice } from '../../Context/DeviceContext';
 import {
@@ -14,6 +13,7 @@ import {
   useMarkLetterRead,
 } from '../../Hooks/letters';
 import { LetterPages } from './Sections/LetterPages';
+import { LetterProgress } from './Sections/LetterProgress';
 import { LetterSummary } from './Sections/LetterSummary';
 
 const UNREADABLE_PDF_ERROR = { code: 'unreadable_pdf' };
@@ -54,7 +54,7 @@ export const LetterScreen = ({ route }) => {
         {error ? (
           <ErrorState error={explainError(error)} onRetry={retry} />
         ) : (
-          <LoadingState />
+          <LetterProgress />
         )}
       </Screen>
     );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { AppButton } from '../../Components/AppButton';
 import { RowCard } from '../../Components/Card';
 import { ChannelContactRow } from '../../Components/ChannelContactRow';
@@ -52,7 +53,8 @@ export const PaperlessScreen = () => {
       { paperless: !isOn },
       {
         onSuccess: ({ paperless }) =>
-          paperless && showToast(t('paperless.turnedOn')),
+          paperless &&
+          AccessibilityInfo.announceForAccessibility(t('paperless.on.title')),
         onError: error => showToast(getErrorMessage(error), 'error'),
       },
     );

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../Components/AppText';
 import { RowCard } from '../../../Components/Card';
 import { Column } from '../../../Components/Layout';
-import { useTasksQuery } from '../../../Hooks/tasks';
+import { TaskRow } from '../../../Components/Tasks/TaskRow';
+import { useTasks } from '../../../Hooks/tasks';
 import { formatDate } from '../../../Utils/dates';
 import { findRelatedTask } from '../relatedTask';
-import { RelatedTaskRow } from './RelatedTaskRow';
 
 /** Says in one sentence what a known type of notice means, and links its task. */
 export const LetterSummary = ({ letter }) => {
   const { t } = useTranslation();
-  const task = findRelatedTask(letter, useTasksQuery().data?.items ?? []);
+  const task = findRelatedTask(letter, useTasks().tasks);
   const program = t(`programs.short.${letter.program}`);
   return (
     <Column gap="sm">
@@ -27,7 +27,7 @@ export const LetterSummary = ({ letter }) => {
       )}
       {task && (
         <RowCard>
-          <RelatedTaskRow task={task} />
+          <TaskRow task={task} />
         </RowCard>
       )}
     </Column>
