@@ -80,6 +80,7 @@ test('shows Letters and the Letter viewer', async ({
   await getCard(app, REQUEST_TITLE).click();
   await expect(getFirstPageLabel(app)).toBeVisible();
   await capture('letter-request');
+  await app.tap('letter.fullScreen');
   await app.tap('letter.zoomIn');
   await capture('letter-zoomed');
   await app.goBack();

@@ -31,6 +31,7 @@ export const LetterScreen = ({ route }) => {
   const pdf = useLetterPdf(letterId, `${t('letter.title')}.pdf`);
   const markLetterRead = useMarkLetterRead();
   const [unreadableUri, setUnreadableUri] = useState(null);
+  const [isFullScreen, setIsFullScreen] = useState(false);
 
   const isUnreadable = pdf.uri === unreadableUri;
   const isShown = Boolean(letter && pdf.uri) && !isUnreadable;
@@ -71,12 +72,19 @@ export const LetterScreen = ({ route }) => {
         />
       }
     >
-      <ScrollView style={styles.summary} contentContainerStyle={styles.content}>
-        <LetterSummary letter={letter} />
-      </ScrollView>
+      {!isFullScreen && (
+        <ScrollView
+          style={styles.summary}
+          contentContainerStyle={styles.content}
+        >
+          <LetterSummary letter={letter} />
+        </ScrollView>
+      )}
       <LetterPages
         uri={pdf.uri}
         label={letter.title}
+        isFullScreen={isFullScreen}
+        onFullScreenChange={setIsFullScreen}
         onLoad={() => markLetterRead(letterId)}
         onError={() => setUnreadableUri(pdf.uri)}
       />

@@ -21,7 +21,14 @@ const ZoomButton = ({ isDisabled, ...props }) => (
 );
 
 /** The PDF, above its page count and the zoom buttons that replace pinching. onLoad runs once. */
-export const LetterPages = ({ uri, label, onLoad, onError }) => {
+export const LetterPages = ({
+  uri,
+  label,
+  isFullScreen,
+  onFullScreenChange,
+  onLoad,
+  onError,
+}) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const { PdfView } = useDevice();
@@ -69,6 +76,14 @@ export const LetterPages = ({ uri, label, onLoad, onError }) => {
             label={t('letter.zoomIn')}
             isDisabled={scale >= MAX_SCALE}
             onPress={() => setScale(scale + SCALE_STEP)}
+          />
+          <IconButton
+            icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
+            label={
+              isFullScreen ? t('letter.exitFullScreen') : t('letter.fullScreen')
+            }
+            color="primary"
+            onPress={() => onFullScreenChange(!isFullScreen)}
           />
         </Row>
       </View>
