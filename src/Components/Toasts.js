@@ -1,5 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { Notice } from './Notice';
@@ -24,13 +25,17 @@ const TOAST_CONFIG = {
     isVisible ? <ToastNotice message={text1} tone={props.tone} /> : null,
 };
 
-// The offset leaves the header's buttons usable while a toast is visible.
+const NO_ANIMATION = { type: 'timing', duration: 0 };
+
+// The offset leaves the header visible.
 const HEADER_CLEARANCE = 60;
 
 export const ToastHost = () => (
   <Toast
     config={TOAST_CONFIG}
     type="notice"
+    swipeable={false}
+    animationConfig={useReducedMotion() ? NO_ANIMATION : undefined}
     topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE}
     visibilityTime={VISIBILITY_TIME_MS}
   />
@@ -38,6 +43,8 @@ export const ToastHost = () => (
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   toast: {
+    // A toast must not take a tap that was meant for the screen under it.
+    pointerEvents: 'none',
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,
     borderRadius: radius.card,
