@@ -5,7 +5,7 @@ export const MAX_PAGE_COUNT = 10;
 
 const TARGET_PAGE_BYTES = 550_000;
 const MAX_PAGE_BYTES = 2_000_000;
-// Tried in order. The last is the lowest setting at which 8-point print stays legible.
+// Tried in order. Below the last, small print would be hard to read.
 const ENCODINGS = [
   { maxEdge: 2000, quality: 70 },
   { maxEdge: 2000, quality: 50 },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { AppButton } from '../../../Components/AppButton';
 import { AppText } from '../../../Components/AppText';
+import { DiscardGuard } from '../../../Components/DiscardGuard';
 import { RadioField } from '../../../Components/Form/ChoiceFields';
 import { CaseNumberField } from '../../../Components/Form/TypedFields';
 import { Screen } from '../../../Components/Screen/Screen';
@@ -56,7 +57,7 @@ const ChoiceForm = ({ draft, cases, onContinue, onOpenDraft }) => {
     onSubmit: ({ caseChoice, caseNumber = caseChoice, docType }) =>
       onContinue({ caseNumber, docType }),
   });
-  const { errors } = form.formState;
+  const { errors, dirtyFields } = form.formState;
   const caseOptions = [
     ...cases.map(item => ({
       ...getCaseAppearance(item),
@@ -93,6 +94,7 @@ const ChoiceForm = ({ draft, cases, onContinue, onOpenDraft }) => {
       <Screen {...useStepFrame(0)} hasForm footer={footer}>
         {onOpenDraft && (
           <>
+            <DiscardGuard isDirty={Boolean(dirtyFields.caseNumber)} />
             <DraftList excludedName={draft.name} onOpenDraft={onOpenDraft} />
             <RequestList
               caseNumber={draft.caseNumber}
