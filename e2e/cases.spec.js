@@ -86,7 +86,7 @@ test('acceptance check 11: a represented case appears beside the own cases', asy
 
   await app.getButton('cases.link').first().click();
   await submitLink(app, representedHousehold, 'representative');
-  await app.expectText('caseDetail.household');
+  await expect(app.getHeading('caseDetail.household')).toBeVisible();
   await app.goBack();
 
   await expect(

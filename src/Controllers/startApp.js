@@ -10,6 +10,8 @@ export const startApp = ({ device, apiUrl }) => {
   connectQueryTriggers(device.network);
   Promise.allSettled([
     device.privacyScreen.enable(),
+    // A process that ended with a letter open left its file behind.
+    device.files.deleteAllTemporaryFiles(),
     restoreLanguage(device.display),
   ]).then(sessionController.restoreSession);
   return { store, sessionController };

@@ -1,8 +1,11 @@
-import { useTheme } from '@rneui/themed';
 import { FormProvider } from 'react-hook-form';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { AppButton } from '../AppButton';
 import { ErrorNotice } from '../ErrorNotice';
 import { Screen } from './Screen';
+
+// In large text, a longer error scrolls, so that the fields keep room above the footer.
+const MAX_ERROR_HEIGHT_RATIO = 0.3;
 
 /**
  * A Screen for a useValidatedForm: it provides the form to its fields, and shows the submit button
@@ -12,18 +15,20 @@ export const FormScreen = ({
   form,
   submitTitle,
   submitVariant,
-  children,
   ...screenProps
 }) => {
-  const { isLargeText } = useTheme().theme;
-  const errorNotice = <ErrorNotice error={form.submitError} />;
+  const maxHeight = useWindowDimensions().height * MAX_ERROR_HEIGHT_RATIO;
   return (
     <FormProvider {...form}>
       <Screen
         hasForm
         footer={
           <>
-            {!isLargeText && errorNotice}
+            {form.submitError && (
+              <ScrollView style={{ maxHeight }} persistentScrollbar>
+                <ErrorNotice error={form.submitError} />
+              </ScrollView>
+            )}
             <AppButton
               title={submitTitle}
               variant={submitVariant}
@@ -33,11 +38,7 @@ export const FormScreen = ({
           </>
         }
         {...screenProps}
-      >
-        {children}
-        {/* In large text the notice would leave the fields no room above the footer. */}
-        {isLargeText && errorNotice}
-      </Screen>
+      />
     </FormProvider>
   );
 };

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ROUTES } from '../../Navigation/routes';
 import {
   countDaysUntil,
   formatDate,
   formatRelativeDays,
   formatShortDate,
 } from '../../Utils/dates';
+import { getTaskDestination } from '../../Utils/taskDestination';
 import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
 import { StatusChip } from '../StatusChip';
@@ -26,25 +26,6 @@ const STATE_APPEARANCES = {
   failed: { icon: 'alert-circle', tone: 'error' },
   sent: { icon: 'send-check', tone: 'primary' },
   received: { icon: 'check-circle', tone: 'success' },
-};
-
-const getDestination = ({
-  type,
-  caseNumber,
-  docType,
-  requestId,
-  uploadId,
-  queueItemId,
-}) => {
-  if (type !== 'document') {
-    return [
-      type === 'renewal' ? ROUTES.HowToRenew : ROUTES.Interview,
-      { caseNumber },
-    ];
-  }
-  return queueItemId || uploadId
-    ? [ROUTES.Receipt, { kind: 'upload', id: uploadId, queueItemId }]
-    : [ROUTES.Upload, { caseNumber, docType, requestId }];
 };
 
 const getTitle = ({ type, docType, program }, t) => {
@@ -84,7 +65,7 @@ export const TaskRow = ({ task }) => {
       icon={isOverdue ? 'alert' : icon}
       tone={isUrgent ? 'error' : tone}
       title={getTitle(task, t)}
-      onPress={() => navigation.navigate(...getDestination(task))}
+      onPress={() => navigation.navigate(...getTaskDestination(task))}
     >
       {isOutstanding && (
         <AppText
