@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppButton } from '../../../Components/AppButton';
+import { AppText } from '../../../Components/AppText';
+import { Card } from '../../../Components/Card';
+import { ErrorNotice } from '../../../Components/ErrorNotice';
+import { Notice } from '../../../Components/Notice';
+import { ReportSummary } from '../../../Components/ReportSummary';
+import { Screen } from '../../../Components/Screen/Screen';
+import { SectionTitle } from '../../../Components/SectionTitle';
+import { Sheet } from '../../../Components/Sheet';
+import { useIsConnected } from '../../../Hooks/queries';
+import { useSubmissionQueue } from '../../../Hooks/queue';
+import { ROUTES } from '../../../Navigation/routes';
+import { getSubmissionTitle } from '../../../Utils/submissions';
+import { CaseChoices } from '../Items/CaseChoices';
+import { ReportHeading } from '../Items/ReportHeading';
+import { getDraftName } from '../reportDrafts';
+import { ReportStepper } from './ReportStepper';
+
+export const ReviewStep = ({ draft, payload, cases, onChangeCase, onEdit }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { enqueue } = useSubmissionQueue();
+  const isConnected = useIsConnected();
+  const [isChoosingCase, setIsChoosingCase] = useState(false);
+  const { id, caseNumber, category } = draft;
+  const isCaseVerified = cases.some(item => item.caseNumber === caseNumber);
+  const submission = useMutation({ mutationFn: enqueue });
+  const openCaseSheet = () => setIsChoosingCase(true);
+
+  const submitReport = () =>
+    submission.mutate(
+      {
+        kind: 'report',
+        content: { caseNumber, category, payload },
+        replacesId: id,
+        draftName: getDraftName(draft),
+      },
+      {
+        onSuccess: queueItemId =>
+          navigation.replace(ROUTES.Receipt, { kind: 'report', queueItemId }),
+      },
+    );
+
+  return (
+    <Screen
+      title={getSubmissionTitle(draft)}
+      subheader={<ReportStepper step="review" />}
+      footer={
+        <>
+          <ErrorNotice error={submission.error} />
+          <AppButton
+            title={t('report.submit')}
+            isLoading={submission.isPending || submission.isSuccess}
+            onPress={isCaseVerified ? submitReport : openCaseSheet}
+          />
+        </>
+      }
+    >
+      {!isConnected && (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          title={t('states.offlineTitle')}
+          message={t('report.offline')}
+        />
+      )}
+      <Card>
+        <ReportHeading category={category} caseNumber={caseNumber} />
+        {!isCaseVerified && (
+          <Notice tone="error" message={t('report.caseUnlinked')} isAnnounced />
+        )}
+        {(cases.length > 1 || !isCaseVerified) && (
+          <AppButton
+            title={t('report.changeCase')}
+            variant="outline"
+            onPress={openCaseSheet}
+          />
+        )}
+      </Card>
+      <SectionTitle>{t('report.checkAnswers')}</SectionTitle>
+      <ReportSummary category={category} payload={payload}>
+        <AppButton
+          title={t('report.editAnswers')}
+          icon="pencil-outline"
+          variant="outline"
+          onPress={onEdit}
+        />
+      </ReportSummary>
+      <AppText variant="secondary" color="secondaryText">
+        {t('report.nextSteps')}
+      </AppText>
+      {isChoosingCase && (
+        <Sheet
+          title={t('report.caseQuestion')}
+          onClose={() => setIsChoosingCase(false)}
+        >
+          <CaseChoices
+            cases={cases}
+            value={caseNumber}
+            onChange={chosenNumber => {
+              setIsChoosingCase(false);
+              onChangeCase(chosenNumber);
+            }}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+};
