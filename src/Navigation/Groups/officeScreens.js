@@ -1,1 +1,4 @@
-export const officeScreens = {};
+import { OfficesScreen } from '../../Screens/Offices/OfficesScreen';
+import { ROUTES } from '../routes';
+
+export const officeScreens = { [ROUTES.Offices]: OfficesScreen };
