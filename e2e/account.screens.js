@@ -74,6 +74,7 @@ test('shows the prompts, the idle warning and Sign in after a timeout', async ({
   await capture('home-unlock-offer');
   await app.tap('prompts.unlockAction');
   await app.expectText('prompts.emailTitle');
+  await capture('home-email-prompt');
   await page.clock.fastForward(13 * MINUTE_MS);
   await app.expectText('idle.title');
   await capture('session-idle-warning');
@@ -88,14 +89,17 @@ test('shows Settings and its screens', async ({ app, backend, capture }) => {
   await openSettings(app, await backend.createLimitedAccount());
   await expect(app.getHeading('settings.title')).toBeVisible();
   await capture('settings');
+  const closeButton = app.page.getByLabel(app.t('common.close'), {
+    exact: true,
+  });
   for (const [rowKey, name] of [
     ['settings.language', 'settings-language'],
     ['signOut.action', 'settings-sign-out'],
   ]) {
     await app.tap(rowKey);
-    await expect(app.getButton('common.close')).toBeVisible();
+    await expect(closeButton).toBeVisible();
     await capture(name);
-    await app.tap('common.close');
+    await closeButton.click();
   }
   for (const [rowKey, name] of [
     ['email.title', 'settings-email'],

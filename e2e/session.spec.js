@@ -92,6 +92,29 @@ test('a touch restarts the idle timer, also across a restart', async ({
   await waitForTimeout(app, 5 * MINUTE_MS);
 });
 
+test('typing restarts the idle timer', async ({ app, backend, page }) => {
+  await openSettings(app, await backend.createLimitedAccount());
+  await app.tap('email.title');
+  await page.clock.fastForward(10 * MINUTE_MS);
+
+  await app.fill('fields.email', 'typed@example.org');
+
+  await page.clock.fastForward(13 * MINUTE_MS);
+  await app.expectText('idle.title');
+});
+
+test('the app asks for the app-switcher cover at startup', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.expectText('welcome.tagline');
+
+  expect(await page.evaluate(() => window.device.privacyScreen.isEnabled)).toBe(
+    true,
+  );
+});
+
 test('a restart after the timeout never renders a cached screen', async ({
   app,
   backend,

@@ -27,7 +27,7 @@ const PromptCard = ({
   onDismiss,
 }) => {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme().theme;
+  const { isLargeText, sizes } = useTheme().theme;
   return (
     <Card>
       <Row isTopAligned>
@@ -46,6 +46,7 @@ const PromptCard = ({
         <AppButton
           title={t('prompts.notNow')}
           variant="text"
+          style={{ minHeight: sizes.control }}
           onPress={onDismiss}
         />
         <AppButton variant="outline" {...action} />

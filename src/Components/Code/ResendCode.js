@@ -1,8 +1,11 @@
+import { makeStyles } from '@rneui/themed';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useCurrentTime } from '../../Hooks/useCurrentTime';
 import { formatCountdown } from '../../Utils/countdown';
 import { AppButton } from '../AppButton';
+import { AppText } from '../AppText';
 import { ErrorNotice } from '../ErrorNotice';
 import { showToast } from '../Toasts';
 
@@ -11,6 +14,7 @@ const SECOND_MS = 1000;
 
 /** Offers a new code after a countdown. At the hourly limit it says when more are allowed. */
 export const ResendCode = ({ sentAt, onResend }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   const now = useCurrentTime(SECOND_MS);
   const { mutate, isPending, error } = useMutation({
@@ -19,19 +23,23 @@ export const ResendCode = ({ sentAt, onResend }) => {
   });
   const remainingMs = sentAt + RESEND_DELAY_MS - now;
   const isLimited = Date.parse(error?.retryAt) > now;
+  if (remainingMs > 0) {
+    return (
+      <View style={styles.countdown}>
+        <AppText role="timer" color="secondaryText" isCentered>
+          {t('code.resendIn', { time: formatCountdown(remainingMs) })}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <>
       <ErrorNotice error={error} />
       {!isLimited && (
         <AppButton
-          title={
-            remainingMs > 0
-              ? t('code.resendIn', { time: formatCountdown(remainingMs) })
-              : t('code.resend')
-          }
+          title={t('code.resend')}
           icon="refresh"
           variant="text"
-          isDisabled={remainingMs > 0}
           isLoading={isPending}
           onPress={() => mutate()}
         />
@@ -39,3 +47,8 @@ export const ResendCode = ({ sentAt, onResend }) => {
     </>
   );
 };
+
+// The height is the button's, so that the fields below do not move when it appears.
+const useStyles = makeStyles(({ sizes }) => ({
+  countdown: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+}));

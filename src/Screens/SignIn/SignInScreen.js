@@ -1,3 +1,4 @@
+import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -5,7 +6,7 @@ import * as v from 'valibot';
 import { AppButton } from '../../Components/AppButton';
 import { PasswordField } from '../../Components/Form/PasswordField';
 import { UsernameField } from '../../Components/Form/TypedFields';
-import { Row } from '../../Components/Layout';
+import { Column, Row } from '../../Components/Layout';
 import { Notice } from '../../Components/Notice';
 import { FormScreen } from '../../Components/Screen/FormScreen';
 import { useSessionController } from '../../Context/SessionContext';
@@ -24,10 +25,13 @@ const signInSchema = v.object({
   password: currentPasswordSchema,
 });
 
+const SpreadRow = props => <Row isSpread {...props} />;
+
 /** The `resetUsername` param is the user name whose password was just reset. */
 export const SignInScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { signInWithPassword } = useSessionController();
+  const Links = useTheme().theme.isLargeText ? Column : SpreadRow;
   const resetUsername = route.params?.resetUsername;
   const [lockedUntil, setLockedUntil] = useState(null);
   const form = useValidatedForm({
@@ -71,7 +75,7 @@ export const SignInScreen = ({ navigation, route }) => {
       <DeviceUnlockButton />
       <UsernameField nextName="password" />
       <PasswordField />
-      <Row isSpread>
+      <Links>
         <AppButton
           title={t('signIn.forgotUsername')}
           variant="text"
@@ -82,7 +86,7 @@ export const SignInScreen = ({ navigation, route }) => {
           variant="text"
           onPress={openPasswordReset}
         />
-      </Row>
+      </Links>
     </FormScreen>
   );
 };
