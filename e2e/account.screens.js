@@ -114,7 +114,7 @@ test('shows Settings and its screens', async ({ app, backend, capture }) => {
   await app.tap('phones.title');
   await app.expectText('phones.agencyNote');
   await capture('settings-phones');
-  await app.getControl('button', '(512)').click();
+  await app.tap('phones.types.mobile');
   await app.expectText('phones.delete');
   await capture('settings-edit-phone');
 });

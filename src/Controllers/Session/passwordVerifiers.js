@@ -28,7 +28,10 @@ export const createPasswordVerifiers = secureStorage => {
   const writeVerifier = (username, verifier) =>
     secureStorage.setItem(getKeyName(username), JSON.stringify(verifier));
 
-  const saveVerifier = async ({ username, password, userId }) => {
+  const saveVerifier = async ({ username, password, userId, delayMs }) => {
+    if (delayMs) {
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+    }
     const parameters = {
       salt: bytesToHex(randomBytes(SALT_BYTES)),
       iterationCount: ITERATION_COUNT,

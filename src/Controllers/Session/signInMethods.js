@@ -1,6 +1,9 @@
 import { login, loginWithDevice } from '../../API/auth';
 import { isValidOffline } from './offlineAccess';
 
+// Hashing shares the JavaScript thread with rendering, so it waits for Home's first frames.
+const HASH_DELAY_MS = 500;
+
 /**
  * One sign-in attempt. It holds the password or secret, so it stays in memory only.
  *
@@ -24,7 +27,11 @@ export const createPasswordMethod = (verifiers, credentials) => {
     authorizeOffline: verifyOnce,
     findStoredUserId: verifyOnce,
     recordAcceptance: user =>
-      verifiers.saveVerifier({ ...credentials, userId: user.id }),
+      verifiers.saveVerifier({
+        ...credentials,
+        userId: user.id,
+        delayMs: HASH_DELAY_MS,
+      }),
   };
 };
 

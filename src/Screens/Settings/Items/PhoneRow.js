@@ -15,8 +15,8 @@ export const PhoneRow = ({ phone, onPress }) => {
   return (
     <ListRow
       {...TYPE_APPEARANCES[phone.type]}
-      title={formatPhone(phone.number)}
-      subtitle={t(`phones.types.${phone.type}`)}
+      title={t(`phones.types.${phone.type}`)}
+      subtitle={formatPhone(phone.number)}
       onPress={onPress}
     >
       {(phone.isPrimary || phone.smsOptIn) && (
