@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BluebonnetBenefits</string>
+    <string name="app_name" translatable="false">Bluebonnet Benefits</string>
 </resources>
