@@ -6,17 +6,16 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 
-const getPermission = name =>
-  Platform.select({
-    ios: {
-      camera: PERMISSIONS.IOS.CAMERA,
-      location: PERMISSIONS.IOS.LOCATION_WHEN_IN_USE,
-    },
-    android: {
-      camera: PERMISSIONS.ANDROID.CAMERA,
-      location: PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
-    },
-  })[name];
+const PERMISSIONS_BY_PLATFORM = {
+  ios: {
+    camera: PERMISSIONS.IOS.CAMERA,
+    location: PERMISSIONS.IOS.LOCATION_WHEN_IN_USE,
+  },
+  android: {
+    camera: PERMISSIONS.ANDROID.CAMERA,
+    location: PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
+  },
+};
 
 export const permissions = {
   /**
@@ -25,6 +24,7 @@ export const permissions = {
    * @param {'camera' | 'location'} name
    */
   request: async name =>
-    (await request(getPermission(name))) === RESULTS.GRANTED,
+    (await request(PERMISSIONS_BY_PLATFORM[Platform.OS][name])) ===
+    RESULTS.GRANTED,
   openSettings: () => openSettings('application'),
 };
