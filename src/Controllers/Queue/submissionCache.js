@@ -20,6 +20,9 @@ export const findListedRecord = (queryClient, kind, id) =>
         .map(record => ({ record, updatedAt: state.dataUpdatedAt })),
     )[0];
 
+const hasRecord = (page, record) =>
+  page.items.some(({ id }) => id === record.id);
+
 const prependRecord = (list, record) => {
   if (!list || list.pages.some(page => hasRecord(page, record))) {
     return undefined;
@@ -33,9 +36,6 @@ const prependRecord = (list, record) => {
     ],
   };
 };
-
-const hasRecord = (page, record) =>
-  page.items.some(({ id }) => id === record.id);
 
 const markTaskSent = (taskList, { id, caseNumber, requestId }) =>
   taskList && {

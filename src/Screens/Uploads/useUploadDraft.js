@@ -47,8 +47,10 @@ export const useUploadDraft = initialDraft => {
 
   const capture = useMutation({
     mutationFn: async ({ source, replacedPage }) => {
-      // Android may end the process while the camera is open.
-      await updateDraft(current => current);
+      // Android may end the process while the camera is open. An edit's item is stored already.
+      if (!replacesId) {
+        await updateDraft(current => current);
+      }
       await capturePages({
         device,
         userId,
