@@ -16,12 +16,14 @@ import (
 	"bluebonnetbenefits.org/server/internal/secret"
 )
 
+// ActivityWriteInterval is the least time between two writes of one session's last activity.
+const ActivityWriteInterval = 30 * time.Second
+
 const (
-	idleTimeout           = 15 * time.Minute
-	maxLifetime           = 12 * time.Hour
-	activityWriteInterval = 30 * time.Second
-	tokenIssuer           = "bluebonnet-benefits"
-	tokenAudience         = "bluebonnet-benefits-app"
+	idleTimeout   = 15 * time.Minute
+	maxLifetime   = 12 * time.Hour
+	tokenIssuer   = "bluebonnet-benefits"
+	tokenAudience = "bluebonnet-benefits-app"
 )
 
 // ErrNoSession rejects a missing, invalid, expired or revoked token.
@@ -71,8 +73,13 @@ func (s *Service) CreateSession(tx *gorm.DB, userID uuid.UUID) (string, error) {
 	if err := tx.Create(&row).Error; err != nil {
 		return "", err
 	}
+	return s.SignToken(row.ID, row.ExpiresAt)
+}
+
+// SignToken returns the token that names sessionID. It is valid only while that session is stored.
+func (s *Service) SignToken(sessionID uuid.UUID, expiresAt time.Time) (string, error) {
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{
-		ID: row.ID.String(), Issuer: tokenIssuer, Audience: jwt.ClaimStrings{tokenAudience}, ExpiresAt: jwt.NewNumericDate(row.ExpiresAt),
+		ID: sessionID.String(), Issuer: tokenIssuer, Audience: jwt.ClaimStrings{tokenAudience}, ExpiresAt: jwt.NewNumericDate(expiresAt),
 	}).SignedString(s.signingKey)
 }
 
@@ -80,7 +87,7 @@ func (s *Service) CreateSession(tx *gorm.DB, userID uuid.UUID) (string, error) {
 func (s *Service) Authenticate(ctx context.Context, token string) (Principal, error) {
 	principal, err := s.FindPrincipal(ctx, token)
 	now := s.clock.Now()
-	if err != nil || now.Sub(principal.LastActiveAt) < activityWriteInterval {
+	if err != nil || now.Sub(principal.LastActiveAt) < ActivityWriteInterval {
 		return principal, err
 	}
 	return principal, s.db.WithContext(ctx).Exec("UPDATE sessions SET last_active_at = ? WHERE id = ?", now, principal.SessionID).Error
