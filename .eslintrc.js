@@ -6,6 +6,9 @@ const DEV_IMPORTS = {
   group: ['**/dev/*'],
   message: 'src/ must work without dev/.',
 };
+const ABSENT_FROM_HERMES = ['fromAsync', 'groupBy', 'toSorted'].map(
+  property => ({ property, message: 'Hermes lacks it; only V8 runs it.' }),
+);
 
 module.exports = {
   root: true,
@@ -40,6 +43,7 @@ module.exports = {
           'error',
           { patterns: [DEVICE_IMPORTS, DEV_IMPORTS] },
         ],
+        'no-restricted-properties': ['error', ...ABSENT_FROM_HERMES],
       },
     },
     {

@@ -1,14 +1,24 @@
 import { createInstance } from 'i18next';
 import moment from 'moment';
 import { initReactI18next } from 'react-i18next';
+import { preventLineBreaks } from '../Utils/formatting';
 import { LANGUAGES, RESOURCE_FILES } from './resources';
 
-export const i18n = createInstance().use(initReactI18next);
+const keepHelpLinesWhole = {
+  type: 'postProcessor',
+  name: 'keepHelpLinesWhole',
+  process: text => text.replace(/\b[27]-1-1\b/g, preventLineBreaks),
+};
+
+export const i18n = createInstance()
+  .use(initReactI18next)
+  .use(keepHelpLinesWhole);
 
 i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
+  postProcess: keepHelpLinesWhole.name,
   resources: {},
   interpolation: { escapeValue: false },
 });

@@ -44,8 +44,8 @@ export const HomeScreen = () => {
           {casesQuery.data && <ConnectionBanner query={casesQuery} />}
           <QueueBanner />
           {hasVerifiedCase && <TaskSection />}
-          <TileGrid />
           <ContactPrompt />
+          <TileGrid />
           {casesQuery.data && <LastUpdated query={casesQuery} />}
         </Column>
       </ScrollView>
