@@ -4,7 +4,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { client } from '../src/API/client';
 
-const RENDER_TIMEOUT_MS = 30_000;
+jest.useFakeTimers();
 
 process.env.API_URL = 'https://api.invalid';
 process.env.DEBUG_API_URL = '';
@@ -20,11 +20,7 @@ const loadRootComponent = entryPath => {
 };
 
 const findWelcomeHeading = () =>
-  screen.findByRole(
-    'heading',
-    { name: 'Bluebonnet Benefits' },
-    { timeout: RENDER_TIMEOUT_MS },
-  );
+  screen.findByRole('heading', { name: 'Bluebonnet Benefits' });
 
 describe.each([
   ['index.js', loadRootComponent('../index'), 'https://api.invalid'],
