@@ -12,24 +12,37 @@ import (
 	"syscall"
 
 	"github.com/jonboulle/clockwork"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"bluebonnetbenefits.org/server/internal/app"
 	"bluebonnetbenefits.org/server/internal/config"
 	"bluebonnetbenefits.org/server/internal/database"
+	"bluebonnetbenefits.org/server/internal/logging"
 )
 
 var errUsage = errors.New("usage: server serve | worker | migrate | import-offices FILE.csv")
 
 func main() {
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stdout, nil)))
+	logging.Configure(os.Stdout)
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// After the first signal, a second one ends the process at once.
+	context.AfterFunc(ctx, stop)
 	err := runSubcommand(ctx, os.Args[1:])
 	stop()
 	if err != nil {
-		fmt.Fprintln(os.Stderr, err)
+		reportFailure(os.Args[1:], err)
 		os.Exit(1)
 	}
+}
+
+// reportFailure logs the error of a service, and prints that of an operator's command as plain text.
+func reportFailure(arguments []string, err error) {
+	if len(arguments) > 0 && (arguments[0] == "serve" || arguments[0] == "worker") {
+		slog.Error("process failed", "error", err)
+		return
+	}
+	fmt.Fprintln(os.Stderr, err)
 }
 
 func runSubcommand(ctx context.Context, arguments []string) error {
@@ -38,9 +51,9 @@ func runSubcommand(ctx context.Context, arguments []string) error {
 	}
 	switch arguments[0] {
 	case "serve":
-		return runWithApp(func(application *app.App) error { return serveAPI(ctx, application) })
+		return runService(ctx, serveAPI)
 	case "worker":
-		return runWithApp(func(application *app.App) error { return application.RunWorker(ctx) })
+		return runService(ctx, func(ctx context.Context, application *app.App) error { return application.RunWorker(ctx) })
 	case "migrate":
 		return runWithDatabase(func(db *gorm.DB) error { return database.Migrate(ctx, db) })
 	case "import-offices":
@@ -58,7 +71,8 @@ func serveAPI(ctx context.Context, application *app.App) error {
 	return application.Serve(ctx, listener)
 }
 
-func runWithApp(run func(*app.App) error) error {
+// runService calls run beside the metrics server, until ctx ends or either fails.
+func runService(ctx context.Context, run func(context.Context, *app.App) error) error {
 	settings, err := config.Load()
 	if err != nil {
 		return err
@@ -67,7 +81,13 @@ func runWithApp(run func(*app.App) error) error {
 	if err != nil {
 		return err
 	}
-	return errors.Join(run(application), application.Close())
+	if err := application.VerifyDatabase(ctx); err != nil {
+		return errors.Join(err, application.Close())
+	}
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return application.ServeMetrics(ctx) })
+	group.Go(func() error { return run(ctx, application) })
+	return errors.Join(group.Wait(), application.Close())
 }
 
 func runWithDatabase(run func(*gorm.DB) error) error {

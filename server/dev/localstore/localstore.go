@@ -66,9 +66,18 @@ func ConnectToRedis(ctx context.Context, redisURL string) (*redis.Client, error)
 
 // DeleteRedisNamespace deletes the asynq queues of namespace.
 func DeleteRedisNamespace(ctx context.Context, client *redis.Client, namespace string) error {
+	queues := client.SScan(ctx, "asynq:queues", 0, namespace+":*", 0).Iterator()
+	for queues.Next(ctx) {
+		if err := client.SRem(ctx, "asynq:queues", queues.Val()).Err(); err != nil {
+			return err
+		}
+	}
+	if err := queues.Err(); err != nil {
+		return err
+	}
 	keys, err := client.Keys(ctx, "asynq:{"+namespace+":*").Result()
 	if err != nil || len(keys) == 0 {
 		return err
 	}
-	return errors.Join(client.Del(ctx, keys...).Err(), client.SRem(ctx, "asynq:queues", namespace+":jobs", namespace+":periodic").Err())
+	return client.Del(ctx, keys...).Err()
 }

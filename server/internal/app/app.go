@@ -14,6 +14,7 @@ import (
 	"bluebonnetbenefits.org/server/internal/config"
 	"bluebonnetbenefits.org/server/internal/database"
 	"bluebonnetbenefits.org/server/internal/httpapi"
+	"bluebonnetbenefits.org/server/internal/metrics"
 	"bluebonnetbenefits.org/server/internal/notification"
 	"bluebonnetbenefits.org/server/internal/outbox"
 	"bluebonnetbenefits.org/server/internal/ratelimit"
@@ -64,12 +65,21 @@ func New(settings config.Config, clock clockwork.Clock) (*App, error) {
 	// Each step may use the services of the steps before it.
 	for _, wire := range []func() error{
 		app.wireAccounts, app.wireCases, app.wireAlerts, app.wireSubmissions, app.wireLetters, app.wireTasks, app.wireSync, app.wireOffices,
+		app.wireOperations,
 	} {
 		if err := wire(); err != nil {
 			return nil, errors.Join(fmt.Errorf("construct services: %w", err), app.Close())
 		}
 	}
 	return app, nil
+}
+
+func (a *App) wireOperations() (err error) {
+	if a.Metrics, err = metrics.NewRegistry(a.DB, a.Outbox, a.Clock); err != nil {
+		return err
+	}
+	// A user is waiting for each of these: a code, a username or an update of the open app.
+	return a.Outbox.SetUrgentKinds("notification.send", "account.send_reset_code", "account.send_usernames", "live.publish")
 }
 
 // Close releases the App's resources in reverse order of creation.

@@ -2,6 +2,7 @@ package app
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"net"
 	"time"
@@ -29,6 +30,18 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 	defer cancel()
 	return server.Shutdown(shutdownContext)
+}
+
+// ServeMetrics serves GET /metrics on METRICS_ADDRESS until ctx ends. Without that setting, it returns at once.
+func (a *App) ServeMetrics(ctx context.Context) error {
+	if a.Config.MetricsAddress == "" {
+		return nil
+	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", a.Config.MetricsAddress)
+	if err != nil {
+		return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+	}
+	return a.Metrics.Serve(ctx, listener)
 }
 
 // RunWorker runs outbox and periodic jobs until ctx ends.

@@ -2,7 +2,11 @@
 package config
 
 import (
+	"errors"
 	"fmt"
+	"net"
+	"net/url"
+	"reflect"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -10,6 +14,7 @@ import (
 const (
 	minSecretKeyLength = 32
 	minBcryptCost      = 10
+	minPoolSize        = 2
 )
 
 // Database holds the settings of the subcommands that need PostgreSQL only.
@@ -37,6 +42,8 @@ type Config struct {
 	PushGatewayToken string `env:"PUSH_GATEWAY_TOKEN"`
 
 	ListenAddress string `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	// MetricsAddress is optional: without it, the process serves no metrics.
+	MetricsAddress string `env:"METRICS_ADDRESS"`
 	// TrustedProxies may set X-Real-IP, and must overwrite a client's value.
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 
@@ -48,20 +55,64 @@ type Config struct {
 
 // Load reads Config. The error names each missing or invalid variable.
 func Load() (Config, error) {
-	config, err := env.ParseAs[Config]()
+	config, err := parseEnvironment[Config]()
 	if err != nil {
 		return Config{}, err
 	}
-	if len(config.SecretKey) < minSecretKeyLength {
-		return Config{}, fmt.Errorf("SECRET_KEY has %d characters; the minimum is %d", len(config.SecretKey), minSecretKeyLength)
-	}
-	if config.BcryptCost < minBcryptCost {
-		return Config{}, fmt.Errorf("BCRYPT_COST is %d; the minimum is %d", config.BcryptCost, minBcryptCost)
-	}
-	return config, nil
+	return config, errors.Join(
+		checkMinimum("DATABASE_POOL_SIZE", config.DatabasePoolSize, minPoolSize),
+		checkMinimum("the length of SECRET_KEY", len(config.SecretKey), minSecretKeyLength),
+		checkMinimum("BCRYPT_COST", config.BcryptCost, minBcryptCost),
+		checkMinimum("CODE_SENDS_PER_IP_HOUR", config.CodeSendsPerIPHour, 1),
+		checkMinimum("CODE_SENDS_PER_HOUR", config.CodeSendsPerHour, 1),
+		checkMinimum("FAILED_LOGINS_PER_IP_HOUR", config.FailedLoginsPerIPHour, 1),
+		checkHTTPURL("AGENCY_URL", config.AgencyURL),
+		checkHTTPURL("SMS_GATEWAY_URL", config.SMSGatewayURL),
+		checkHTTPURL("PUSH_GATEWAY_URL", config.PushGatewayURL),
+		checkTrustedProxies(config.TrustedProxies),
+	)
 }
 
 // LoadDatabase reads the PostgreSQL settings alone.
 func LoadDatabase() (Database, error) {
-	return env.ParseAs[Database]()
+	settings, err := parseEnvironment[Database]()
+	if err != nil {
+		return Database{}, err
+	}
+	return settings, checkMinimum("DATABASE_POOL_SIZE", settings.DatabasePoolSize, minPoolSize)
+}
+
+// parseEnvironment adds the variable's name to a parse error, in which env names only the Go field.
+func parseEnvironment[T any]() (T, error) {
+	settings, err := env.ParseAs[T]()
+	if parseError, ok := errors.AsType[env.ParseError](err); ok {
+		field, _ := reflect.TypeFor[T]().FieldByName(parseError.Name)
+		err = fmt.Errorf("invalid %s: %w", field.Tag.Get("env"), err)
+	}
+	return settings, err
+}
+
+func checkMinimum(name string, value, minimum int) error {
+	if value < minimum {
+		return fmt.Errorf("%s is %d; the minimum is %d", name, value, minimum)
+	}
+	return nil
+}
+
+// checkHTTPURL accepts an unset variable. The error omits value, which may hold credentials.
+func checkHTTPURL(name, value string) error {
+	address, err := url.Parse(value)
+	if value != "" && (err != nil || address.Host == "" || (address.Scheme != "http" && address.Scheme != "https")) {
+		return fmt.Errorf("%s must be an http:// or https:// URL", name)
+	}
+	return nil
+}
+
+func checkTrustedProxies(proxies []string) error {
+	for _, proxy := range proxies {
+		if _, _, err := net.ParseCIDR(proxy); err != nil && net.ParseIP(proxy) == nil {
+			return fmt.Errorf("TRUSTED_PROXIES entry %q is not an IP address or a CIDR range", proxy)
+		}
+	}
+	return nil
 }

@@ -3,7 +3,6 @@ package database
 
 import (
 	"context"
-	"database/sql"
 	"errors"
 	"fmt"
 
@@ -17,6 +16,12 @@ import (
 	"bluebonnetbenefits.org/server/internal/apperror"
 	"bluebonnetbenefits.org/server/internal/config"
 	"bluebonnetbenefits.org/server/migrations"
+)
+
+// Migrate waits up to an hour for a concurrent call.
+const (
+	lockRetrySeconds  = 1
+	maxLockRetryCount = 3600
 )
 
 // Open connects to PostgreSQL.
@@ -50,11 +55,7 @@ func Close(db *gorm.DB) error {
 
 // Migrate applies the pending migrations. An advisory lock serializes concurrent calls.
 func Migrate(ctx context.Context, db *gorm.DB) error {
-	pool, err := db.DB()
-	if err != nil {
-		return err
-	}
-	provider, err := newMigrationProvider(pool)
+	provider, err := newMigrationProvider(db)
 	if err != nil {
 		return fmt.Errorf("load migrations: %w", err)
 	}
@@ -64,8 +65,28 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 	return nil
 }
 
-func newMigrationProvider(pool *sql.DB) (*goose.Provider, error) {
-	locker, err := lock.NewPostgresSessionLocker()
+// RequireMigrated fails if a migration of this binary has not been applied. Newer migrations are allowed.
+func RequireMigrated(ctx context.Context, db *gorm.DB) error {
+	provider, err := newMigrationProvider(db)
+	if err != nil {
+		return fmt.Errorf("load migrations: %w", err)
+	}
+	hasPending, err := provider.HasPending(ctx)
+	if err != nil {
+		return fmt.Errorf("read applied migrations: %w", err)
+	}
+	if hasPending {
+		return errors.New("the database at DATABASE_URL has pending migrations; run `server migrate`")
+	}
+	return nil
+}
+
+func newMigrationProvider(db *gorm.DB) (*goose.Provider, error) {
+	pool, err := db.DB()
+	if err != nil {
+		return nil, err
+	}
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(lockRetrySeconds, maxLockRetryCount))
 	if err != nil {
 		return nil, err
 	}

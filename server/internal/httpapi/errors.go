@@ -11,6 +11,7 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"bluebonnetbenefits.org/server/internal/apperror"
+	"bluebonnetbenefits.org/server/internal/database"
 )
 
 var statusByKind = map[apperror.Kind]int{
@@ -62,6 +63,10 @@ func buildErrorResponse(err error) (int, Error) {
 			body.Code = code
 		}
 		return fiberError.Code, body
+	}
+	if database.IsUnavailable(err) {
+		body.Code, body.Message = "database_unavailable", "database request failed or timed out"
+		return fiber.StatusServiceUnavailable, body
 	}
 	return fiber.StatusInternalServerError, body
 }

@@ -15,6 +15,7 @@ import (
 	"bluebonnetbenefits.org/server/internal/account"
 	"bluebonnetbenefits.org/server/internal/cases"
 	"bluebonnetbenefits.org/server/internal/identity"
+	"bluebonnetbenefits.org/server/internal/metrics"
 	"bluebonnetbenefits.org/server/internal/session"
 )
 
@@ -29,6 +30,7 @@ const (
 type Services struct {
 	DB       *gorm.DB
 	Clock    clockwork.Clock
+	Metrics  *metrics.Registry
 	Sessions *session.Service
 	Accounts *account.Service
 	Cases    *cases.Service
@@ -70,7 +72,8 @@ func NewServer(services *Services, trustedProxies []string) (*Server, error) {
 		EnableIPValidation:           true,
 		ErrorHandler:                 newErrorHandler(services.Clock),
 	})
-	app.Use(logRequest, recover.New(), setRequestContext, encodeJSONResponse)
+	app.Server().CloseOnShutdown = true
+	app.Use(newRequestRecorder(services.Metrics), logRequest, recover.New(), setRequestContext, encodeJSONResponse)
 	configureUploads(app, services)
 	if err := registerGuards(app, services.Sessions); err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)

@@ -38,7 +38,12 @@ type Client struct {
 func New(baseURL, bearerToken string) *Client {
 	transport := http.DefaultTransport.(*http.Transport).Clone()
 	transport.MaxIdleConnsPerHost = maxIdleConnections
-	return &Client{baseURL: strings.TrimSuffix(baseURL, "/"), bearerToken: bearerToken, httpClient: &http.Client{Transport: transport}}
+	httpClient := &http.Client{
+		Transport: transport,
+		// A followed redirect turns a POST into a GET, whose success would pass for a delivery.
+		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+	}
+	return &Client{baseURL: strings.TrimSuffix(baseURL, "/"), bearerToken: bearerToken, httpClient: httpClient}
 }
 
 // SendRequest returns a 2xx response, whose body the caller closes. path is logged on failure.

@@ -7,8 +7,11 @@ import (
 	"context"
 	"crypto/cipher"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"log/slog"
+	"runtime/debug"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -36,6 +39,7 @@ type outboxJob struct {
 	ID            uuid.UUID
 	Kind          string
 	SealedPayload []byte
+	IsUrgent      bool
 	AttemptCount  int
 	RunAt         time.Time
 	DispatchAt    time.Time
@@ -49,6 +53,7 @@ type Outbox struct {
 	cipher       cipher.AEAD
 	handlers     map[string]func(context.Context, []byte) error
 	periodicJobs map[string]periodicJob
+	urgentKinds  []string
 }
 
 // New returns an Outbox without handlers.
@@ -72,6 +77,17 @@ func (kind Kind[T]) RegisterHandler(outbox *Outbox, handle func(context.Context,
 	}
 }
 
+// SetUrgentKinds names the kinds whose jobs have their own slots, and so never wait for a backlog of other jobs.
+func (o *Outbox) SetUrgentKinds(kinds ...string) error {
+	for _, kind := range kinds {
+		if o.handlers[kind] == nil {
+			return fmt.Errorf("no handler for urgent kind %q", kind)
+		}
+	}
+	o.urgentKinds = kinds
+	return nil
+}
+
 // Enqueue stores one job per payload in tx.
 func (kind Kind[T]) Enqueue(outbox *Outbox, tx *gorm.DB, payloads ...T) error {
 	return kind.EnqueueAt(outbox, tx, outbox.clock.Now(), payloads...)
@@ -90,23 +106,40 @@ func (kind Kind[T]) EnqueueAt(outbox *Outbox, tx *gorm.DB, runAt time.Time, payl
 		}
 		jobs[index] = outboxJob{
 			ID: database.NewID(), Kind: string(kind), RunAt: runAt, DispatchAt: runAt, CreatedAt: outbox.clock.Now(),
-			SealedPayload: outbox.cipher.Seal(nil, nil, encodedPayload, nil),
+			SealedPayload: outbox.cipher.Seal(nil, nil, encodedPayload, nil), IsUrgent: slices.Contains(outbox.urgentKinds, string(kind)),
 		}
 	}
 	return tx.CreateInBatches(jobs, insertBatchSize).Error
 }
 
-// ClaimDueJobs returns up to limit job ids to dispatch, and postpones their next dispatch.
-func (o *Outbox) ClaimDueJobs(ctx context.Context, limit int) ([]uuid.UUID, error) {
+// RunDueJobs runs jobs one at a time, without Redis, until none is due.
+func (o *Outbox) RunDueJobs(ctx context.Context) error {
+	for {
+		urgentJobIDs, urgentErr := o.claimDueJobs(ctx, true, dispatchBatchSize)
+		regularJobIDs, regularErr := o.claimDueJobs(ctx, false, dispatchBatchSize)
+		jobIDs := slices.Concat(urgentJobIDs, regularJobIDs)
+		if err := errors.Join(urgentErr, regularErr); err != nil || len(jobIDs) == 0 {
+			return err
+		}
+		for _, jobID := range jobIDs {
+			if err := o.RunJob(ctx, jobID); err != nil {
+				return err
+			}
+		}
+	}
+}
+
+// claimDueJobs returns up to limit job ids to dispatch, and postpones their next dispatch.
+func (o *Outbox) claimDueJobs(ctx context.Context, isUrgent bool, limit int) ([]uuid.UUID, error) {
 	now := o.clock.Now()
 	var jobIDs []uuid.UUID
 	err := o.db.WithContext(ctx).Raw(`
 		WITH due AS (
-			SELECT id FROM outbox_jobs WHERE dispatch_at <= ? ORDER BY dispatch_at, id LIMIT ? FOR UPDATE SKIP LOCKED
+			SELECT id FROM outbox_jobs WHERE is_urgent = ? AND dispatch_at <= ? ORDER BY dispatch_at, id LIMIT ? FOR UPDATE SKIP LOCKED
 		), claimed AS (
 			UPDATE outbox_jobs SET dispatch_at = ? WHERE id IN (SELECT id FROM due) RETURNING id
 		)
-		SELECT id FROM claimed ORDER BY id`, now, limit, now.Add(redispatchDelay)).Scan(&jobIDs).Error
+		SELECT id FROM claimed ORDER BY id`, isUrgent, now, limit, now.Add(redispatchDelay)).Scan(&jobIDs).Error
 	return jobIDs, err
 }
 
@@ -130,7 +163,13 @@ func (o *Outbox) RunJob(ctx context.Context, jobID uuid.UUID) error {
 	})
 }
 
-func (o *Outbox) callHandler(ctx context.Context, job outboxJob) error {
+// callHandler returns a panic as an error, so that the job is retried with backoff.
+func (o *Outbox) callHandler(ctx context.Context, job outboxJob) (err error) {
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf("handler panicked: %v\n%s", cause, debug.Stack())
+		}
+	}()
 	handle, ok := o.handlers[job.Kind]
 	if !ok {
 		return fmt.Errorf("no handler for kind %q", job.Kind)

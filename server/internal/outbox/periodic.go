@@ -15,6 +15,7 @@ type periodicJob struct {
 
 // RegisterPeriodicJob makes each worker request run at startup and then every interval.
 // Runs never overlap, but several workers make them more frequent, so run must be idempotent.
+// A job with an interval under a minute never waits for one with a longer interval.
 func (o *Outbox) RegisterPeriodicJob(name string, interval time.Duration, run func(context.Context) error) {
 	o.periodicJobs[name] = periodicJob{interval: interval, run: run}
 }

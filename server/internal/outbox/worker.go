@@ -2,7 +2,6 @@ package outbox
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"sync"
@@ -11,52 +10,78 @@ import (
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
+
+	"bluebonnetbenefits.org/server/internal/logging"
 )
 
 const (
 	jobTaskType      = "job"
 	periodicTaskType = "periodic"
 
-	pollInterval      = 100 * time.Millisecond
-	failedPollDelay   = time.Second
-	dispatchBatchSize = 200
-	// periodicUniqueTTL limits the backlog of a slow periodic job, and how long a killed worker can delay it.
-	periodicUniqueTTL = 10 * time.Second
+	// Each queue has its own slots, so the tasks of one never wait for those of another.
+	regularQueue  = ":jobs"
+	urgentQueue   = ":urgent"
+	pollQueue     = ":polls"
+	periodicQueue = ":periodic"
+
+	// minPoolSize gives each queue one slot and leaves two connections for the handlers.
+	minPoolSize = 6
 )
 
 // WorkerOptions configures RunWorker.
 type WorkerOptions struct {
 	Redis     redis.UniversalClient
 	Namespace string
-	// DatabasePoolSize bounds concurrency: a running job holds one connection and its handler uses another.
+	// DatabasePoolSize determines the number of slots.
 	DatabasePoolSize int
+}
+
+// computeSlotCounts maps each queue to its concurrency. A running task holds one connection for its
+// lock while its handler uses another, so the slots leave a quarter of the pool to the handlers.
+func computeSlotCounts(poolSize int) map[string]int {
+	slotCount, urgentSlotCount := poolSize*3/4, poolSize/6
+	return map[string]int{pollQueue: 1, periodicQueue: 1, urgentQueue: urgentSlotCount, regularQueue: slotCount - urgentSlotCount - 2}
 }
 
 // RunWorker dispatches and runs jobs until ctx ends, then waits for the running ones.
 func (o *Outbox) RunWorker(ctx context.Context, options WorkerOptions) error {
-	jobQueue, periodicQueue := options.Namespace+":jobs", options.Namespace+":periodic"
-	server := asynq.NewServerFromRedisClient(options.Redis, asynq.Config{
-		Concurrency:       max(1, (options.DatabasePoolSize-1)/2),
-		Queues:            map[string]int{jobQueue: 1, periodicQueue: 1},
-		TaskCheckInterval: pollInterval,
-		LogLevel:          asynq.WarnLevel,
-	})
-	if err := server.Start(asynq.HandlerFunc(o.processTask)); err != nil {
-		return fmt.Errorf("start asynq server: %w", err)
+	if options.DatabasePoolSize < minPoolSize {
+		return fmt.Errorf("DATABASE_POOL_SIZE is %d; the minimum for a worker is %d", options.DatabasePoolSize, minPoolSize)
 	}
-	defer server.Shutdown()
-
-	client := asynq.NewClientFromRedisClient(options.Redis)
 	var loops sync.WaitGroup
-	loops.Go(func() {
-		repeatUntilDone(ctx, pollInterval, func() error { return o.dispatchDueJobs(ctx, client, jobQueue) })
-	})
-	for name, job := range o.periodicJobs {
+	defer loops.Wait()
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+
+	for queue, slotCount := range computeSlotCounts(options.DatabasePoolSize) {
+		server := asynq.NewServerFromRedisClient(options.Redis, asynq.Config{
+			Concurrency: slotCount, Queues: map[string]int{options.Namespace + queue: 1}, TaskCheckInterval: pollInterval,
+			Logger: logging.AsynqLogger{}, LogLevel: asynq.WarnLevel,
+		})
+		if err := server.Start(asynq.HandlerFunc(o.processTask)); err != nil {
+			return fmt.Errorf("start asynq server: %w", err)
+		}
 		loops.Go(func() {
-			repeatUntilDone(ctx, job.interval, func() error { return dispatchPeriodicJob(ctx, client, periodicQueue, name) })
+			<-ctx.Done()
+			server.Shutdown()
 		})
 	}
-	loops.Wait()
+	dispatcher := dispatcher{outbox: o, redis: options.Redis, namespace: options.Namespace}
+	for queue, isUrgent := range map[string]bool{regularQueue: false, urgentQueue: true} {
+		loops.Go(func() {
+			repeatUntilDone(ctx, pollInterval, func() error { return dispatcher.dispatchDueJobs(ctx, queue, isUrgent) })
+		})
+	}
+	for name, job := range o.periodicJobs {
+		queue := periodicQueue
+		if job.interval < time.Minute {
+			queue = pollQueue
+		}
+		loops.Go(func() {
+			repeatUntilDone(ctx, job.interval, func() error { return dispatcher.dispatchPeriodicJob(ctx, queue, name) })
+		})
+	}
+	<-ctx.Done()
 	return nil
 }
 
@@ -77,45 +102,4 @@ func (o *Outbox) runTask(ctx context.Context, task *asynq.Task) error {
 		return err
 	}
 	return o.RunJob(ctx, jobID)
-}
-
-func (o *Outbox) dispatchDueJobs(ctx context.Context, client *asynq.Client, queue string) error {
-	for {
-		jobIDs, err := o.ClaimDueJobs(ctx, dispatchBatchSize)
-		if err != nil {
-			return err
-		}
-		for _, jobID := range jobIDs {
-			task := asynq.NewTask(jobTaskType, []byte(jobID.String()))
-			if _, err := client.EnqueueContext(ctx, task, asynq.Queue(queue), asynq.MaxRetry(0)); err != nil {
-				return err
-			}
-		}
-		if len(jobIDs) < dispatchBatchSize {
-			return nil
-		}
-	}
-}
-
-func dispatchPeriodicJob(ctx context.Context, client *asynq.Client, queue, name string) error {
-	task := asynq.NewTask(periodicTaskType, []byte(name))
-	_, err := client.EnqueueContext(ctx, task, asynq.Queue(queue), asynq.MaxRetry(0), asynq.Unique(periodicUniqueTTL))
-	if errors.Is(err, asynq.ErrDuplicateTask) {
-		return nil
-	}
-	return err
-}
-
-func repeatUntilDone(ctx context.Context, interval time.Duration, dispatch func() error) {
-	for ctx.Err() == nil {
-		delay := interval
-		if err := dispatch(); err != nil && ctx.Err() == nil {
-			slog.WarnContext(ctx, "dispatch failed", "error", err)
-			delay = failedPollDelay
-		}
-		select {
-		case <-ctx.Done():
-		case <-time.After(delay):
-		}
-	}
 }

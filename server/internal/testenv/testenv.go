@@ -96,16 +96,7 @@ func (e *Env) runUntilCleanup(run func(context.Context) error) {
 // RunJobs runs outbox jobs until none is due.
 func (e *Env) RunJobs() {
 	e.T.Helper()
-	for {
-		jobIDs, err := e.App.Outbox.ClaimDueJobs(e.T.Context(), 100)
-		require.NoError(e.T, err)
-		if len(jobIDs) == 0 {
-			return
-		}
-		for _, jobID := range jobIDs {
-			require.NoError(e.T, e.App.Outbox.RunJob(e.T.Context(), jobID))
-		}
-	}
+	require.NoError(e.T, e.App.Outbox.RunDueJobs(e.T.Context()))
 }
 
 // RunPeriodicJob runs the named periodic job once, then the outbox jobs that are due.
