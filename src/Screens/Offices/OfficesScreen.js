@@ -25,6 +25,7 @@ export const OfficesScreen = () => {
   const [hasMapTimedOut, setHasMapTimedOut] = useState(false);
   const query = useOfficesQuery(search.origin, kind);
   const searchKey = JSON.stringify([search.origin, kind]);
+  const hasSearchNotice = search.isZipInvalid || Boolean(search.locationError);
   const canShowMap = Boolean(MapView) && query.items.length > 0;
   const showsMap = canShowMap && isMapChosen;
 
@@ -101,7 +102,8 @@ export const OfficesScreen = () => {
         />
       ) : (
         <PagedList
-          key={searchKey}
+          // A new key scrolls to the top, where a new search's first result and any notice are.
+          key={`${searchKey} ${hasSearchNotice}`}
           query={query}
           header={header}
           renderItem={renderItem}

@@ -24,7 +24,7 @@ export const useSearchOrigin = () => {
     setZipText(text);
     setIsZipInvalid(false);
     const { success, output } = v.safeParse(zipSchema, text);
-    if (success) {
+    if (success && output !== origin?.zip) {
       setOrigin({ zip: output });
       Keyboard.dismiss();
     }
@@ -32,7 +32,9 @@ export const useSearchOrigin = () => {
 
   const submitZip = () => {
     changeZipText(zipText);
-    if (!v.safeParse(zipSchema, zipText).success) {
+    if (v.safeParse(zipSchema, zipText).success) {
+      Keyboard.dismiss();
+    } else {
       setIsZipInvalid(true);
       zipInputRef.current.focus();
     }

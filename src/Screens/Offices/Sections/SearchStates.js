@@ -18,7 +18,11 @@ export const SearchPrompt = ({ search }) => {
     <EmptyState
       icon="map-marker-radius-outline"
       title={t('offices.promptTitle')}
-      message={search.locationError ? undefined : t('offices.promptMessage')}
+      message={
+        search.locationError
+          ? t('offices.promptZipOnly')
+          : t('offices.promptMessage')
+      }
     >
       {!search.locationError && (
         <AppButton

@@ -1,9 +1,20 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { SwitchField } from '../../../Components/Form/ChoiceFields';
 import { TextField } from '../../../Components/Form/TextField';
 import { Column, EqualColumns } from '../../../Components/Layout';
 import { SectionTitle } from '../../../Components/SectionTitle';
+
+// React Native has no cross-platform autofill hint for a city or a state.
+const CITY_AUTOFILL_PROPS = Platform.select({
+  android: { autoComplete: 'postal-address-locality' },
+  ios: { textContentType: 'addressCity' },
+});
+const STATE_AUTOFILL_PROPS = Platform.select({
+  android: { autoComplete: 'postal-address-region' },
+  ios: { textContentType: 'addressState' },
+});
 
 const AddressGroup = ({ name, title, streetHint, nextName }) => {
   const { t } = useTranslation();
@@ -28,8 +39,7 @@ const AddressGroup = ({ name, title, streetHint, nextName }) => {
         name={`${name}.city`}
         nextName={`${name}.state`}
         label={t('report.address.city')}
-        autoComplete="postal-address-locality"
-        textContentType="addressCity"
+        {...CITY_AUTOFILL_PROPS}
         autoCapitalize="words"
       />
       <EqualColumns>
@@ -37,8 +47,7 @@ const AddressGroup = ({ name, title, streetHint, nextName }) => {
           name={`${name}.state`}
           nextName={`${name}.zip`}
           label={t('report.address.state')}
-          autoComplete="postal-address-region"
-          textContentType="addressState"
+          {...STATE_AUTOFILL_PROPS}
           autoCapitalize="characters"
         />
         <TextField

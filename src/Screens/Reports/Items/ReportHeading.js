@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
 import { ListRow } from '../../../Components/ListRow';
 import { useCaseSummary } from '../../../Hooks/submissions';
 import {
@@ -7,15 +8,20 @@ import {
 } from '../../../Utils/submissions';
 
 /** The category and case of a report, as the first row of a Card. */
-export const ReportHeading = ({ category, caseNumber }) => (
-  <ListRow
-    {...getSubmissionAppearance({ category })}
-    title={getSubmissionTitle({ category })}
-    subtitle={useCaseSummary(caseNumber)}
-    style={styles.row}
-  />
-);
+export const ReportHeading = ({ category, caseNumber }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <ListRow
+        {...getSubmissionAppearance({ category })}
+        title={getSubmissionTitle({ category })}
+        subtitle={useCaseSummary(caseNumber)}
+      />
+    </View>
+  );
+};
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-});
+// The margin cancels the row's own padding, since the card has its own.
+const useStyles = makeStyles(({ spacing }) => ({
+  container: { marginVertical: -spacing.md },
+}));

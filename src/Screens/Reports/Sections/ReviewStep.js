@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../Components/AppButton';
 import { AppText } from '../../../Components/AppText';
 import { Card } from '../../../Components/Card';
+import { DoubleTapGuard } from '../../../Components/DoubleTapGuard';
 import { ErrorNotice } from '../../../Components/ErrorNotice';
 import { Notice } from '../../../Components/Notice';
 import { ReportSummary } from '../../../Components/ReportSummary';
@@ -36,6 +37,7 @@ export const ReviewStep = ({ draft, payload, cases, onChangeCase, onEdit }) => {
       {
         kind: 'report',
         content: { caseNumber, category, payload },
+        // The draft's id is the idempotency key, for a new report as for an edit.
         replacesId: id,
         draftName: getDraftName(draft),
       },
@@ -50,14 +52,14 @@ export const ReviewStep = ({ draft, payload, cases, onChangeCase, onEdit }) => {
       title={getSubmissionTitle(draft)}
       subheader={<ReportStepper step="review" />}
       footer={
-        <>
+        <DoubleTapGuard>
           <ErrorNotice error={submission.error} />
           <AppButton
             title={t('report.submit')}
             isLoading={submission.isPending || submission.isSuccess}
             onPress={isCaseVerified ? submitReport : openCaseSheet}
           />
-        </>
+        </DoubleTapGuard>
       }
     >
       {!isConnected && (
