@@ -34,6 +34,9 @@ const measureHiddenHeight = () =>
       .map(element => element.scrollHeight - element.clientHeight),
   );
 
+// A toast from an earlier step would cover the state that the picture is for.
+const HIDDEN_TOAST_STYLE =
+  '[data-testid=toastAnimatedContainer] { visibility: hidden; }';
 const MAX_SCREENSHOT_HEIGHT = 3200;
 
 // The viewport grows to the content, so that the picture shows what the user would scroll to.
@@ -54,6 +57,7 @@ const saveScreenshot = async (page, filePath) => {
         const image = await page.screenshot({
           path: filePath,
           animations: 'disabled',
+          style: HIDDEN_TOAST_STYLE,
         });
         const isStable = previousImage?.equals(image);
         previousImage = image;
