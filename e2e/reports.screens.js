@@ -62,6 +62,10 @@ test('shows the other forms', async ({ app, backend, capture }) => {
   await chooseCategory(app, 'household');
   await fillHouseholdMember(app);
   await capture('report-household');
+  await app.tap('report.household.relationship');
+  await app.expectText('relationships.unrelated');
+  await capture('report-relationship');
+  await app.choose('relationships.unrelated');
   await app.goBack();
   await chooseCategory(app, 'housing');
   await app.fill('report.housing.amounts.rent', '1.140,50');
@@ -80,7 +84,16 @@ test('shows the list of reports', async ({ app, backend, capture, page }) => {
   const account = await backend.createHolderAccount();
   await app.signIn(account);
   await app.openTile('report');
+  const pendingRoute = new Promise(resolve =>
+    page.route('**/api/reports', resolve, { times: 1 }),
+  );
   await app.tap('reports.title');
+  const route = await pendingRoute;
+  await capture('reports-loading');
+  await route.fulfill({ status: 500, json: { code: 'internal' } });
+  await app.expectText('states.errorTitle');
+  await capture('reports-error');
+  await app.tap('common.retry');
   await app.expectText('reports.emptyTitle');
   await capture('reports-empty');
   await app.tap('report.title');

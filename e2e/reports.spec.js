@@ -1,3 +1,4 @@
+import { getMorning } from '../dev/fixtures/relativeDates';
 import { toTypedDate } from './support/AppDriver';
 import {
   chooseCategory,
@@ -167,4 +168,38 @@ test('moves a report to another case during review', async ({
   expect(await listReports(backend, account)).toMatchObject([
     { caseNumber: account.household.caseNumbers[1] },
   ]);
+});
+
+test('opens the phone form directly from an interview', async ({
+  app,
+  backend,
+}) => {
+  const interview = {
+    id: crypto.randomUUID(),
+    startsAt: getMorning(6),
+    phone: '+15125550142',
+  };
+  await app.signIn(
+    await backend.createHolderAccount([buildSnapCase({ interview })]),
+  );
+  await app.tap('tasks.interview');
+
+  await app.tap('interview.wrongNumber');
+
+  await expect(app.getField('report.phone.number')).toBeVisible();
+});
+
+test('points to a missing choice, which cannot take the focus', async ({
+  app,
+  backend,
+}) => {
+  await openReportForm(app, await backend.createHolderAccount(), 'job');
+  await app.fill('report.job.employer', 'Peña Roofing');
+  await app.fill('report.job.dates.start', toTypedDate(getDate(0)));
+  await app.fill('report.job.hours', '20');
+  await app.fill('report.job.pay', '400');
+
+  await app.tap('report.review');
+
+  await app.expectText('report.missingChoice');
 });
