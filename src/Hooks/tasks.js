@@ -1,11 +1,10 @@
 import { useSelector } from 'react-redux';
 import { listTasks } from '../API/tasks';
+import { TASKS_QUERY_KEY } from '../Controllers/Queue/submissionCache';
 import { selectUnsentItems } from '../Redux/queueSlice';
 import { buildTaskList } from '../Utils/tasks';
 import { useCasesQuery } from './cases';
 import { useCachedQuery } from './queries';
-
-export const TASKS_QUERY_KEY = ['tasks'];
 
 export const useTasksQuery = () =>
   useCachedQuery({ queryKey: TASKS_QUERY_KEY, request: listTasks });

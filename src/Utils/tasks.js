@@ -7,10 +7,14 @@ import { getRenewal } from './cases';
  * }} Task
  */
 
+/** A requestId is unique only within its case. */
+export const isAnswerToTask = ({ caseNumber, requestId }, task) =>
+  Boolean(requestId) &&
+  requestId === task.requestId &&
+  caseNumber === task.caseNumber;
+
 const applyQueue = (task, unsentItems) => {
-  const item = unsentItems.find(
-    ({ content }) => task.requestId && content.requestId === task.requestId,
-  );
+  const item = unsentItems.find(({ content }) => isAnswerToTask(content, task));
   if (!item || task.state !== 'open') {
     return task;
   }

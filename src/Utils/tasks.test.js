@@ -13,7 +13,13 @@ const getState = item =>
   buildTaskList({
     tasks: [documentTask],
     cases: [],
-    unsentItems: [{ id: 'item', content: { requestId: 'request' }, ...item }],
+    unsentItems: [
+      {
+        id: 'item',
+        content: { caseNumber: '104382917', requestId: 'request' },
+        ...item,
+      },
+    ],
   })[0].state;
 
 beforeAll(() =>
@@ -38,6 +44,12 @@ test('a refused upload makes its request failed', () => {
 
 test('an upload without a requestId leaves the request open', () => {
   expect(getState({ status: 'queued', content: {} })).toBe('open');
+});
+
+test('an upload for the same requestId on another case leaves the request open', () => {
+  const content = { caseNumber: '205493028', requestId: 'request' };
+
+  expect(getState({ status: 'queued', content })).toBe('open');
 });
 
 test('a renewal past its early due date is ordered by the end of the certification', () => {

@@ -1,3 +1,7 @@
+import { isAnswerToTask } from '../../Utils/tasks';
+
+export const TASKS_QUERY_KEY = ['tasks'];
+
 const RESOURCES = { upload: 'uploads', report: 'reports' };
 
 export const getListQueryKey = (kind, caseNumber = null) => [
@@ -37,13 +41,13 @@ const prependRecord = (list, record) => {
   };
 };
 
-const markTaskSent = (taskList, { id, caseNumber, requestId }) =>
+const markTaskSent = (taskList, record) =>
   taskList && {
     ...taskList,
     etag: undefined,
     items: taskList.items.map(task =>
-      task.requestId === requestId && task.caseNumber === caseNumber
-        ? { ...task, state: 'sent', uploadId: id }
+      isAnswerToTask(record, task)
+        ? { ...task, state: 'sent', uploadId: record.id }
         : task,
     ),
   };
@@ -60,7 +64,9 @@ export const cacheSentRecord = (queryClient, kind, record) => {
     );
   }
   if (record.requestId) {
-    queryClient.setQueryData(['tasks'], tasks => markTaskSent(tasks, record));
+    queryClient.setQueryData(TASKS_QUERY_KEY, tasks =>
+      markTaskSent(tasks, record),
+    );
   }
   queryClient.invalidateQueries();
 };

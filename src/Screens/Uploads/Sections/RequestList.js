@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { AppText } from '../../../Components/AppText';
 import { RowCard } from '../../../Components/Card';
 import { Column } from '../../../Components/Layout';
 import { ListRow } from '../../../Components/ListRow';
 import { useAllDrafts } from '../../../Hooks/drafts';
-import { useTasksQuery } from '../../../Hooks/tasks';
-import { selectUnsentItems } from '../../../Redux/queueSlice';
+import { useTasks } from '../../../Hooks/tasks';
 import { formatShortDate } from '../../../Utils/dates';
 import {
   getCaseSummary,
@@ -19,13 +17,8 @@ import { findOrCreateDraft } from '../uploadDrafts';
 export const RequestList = ({ caseNumber, onOpenDraft }) => {
   const { t } = useTranslation();
   const allDrafts = useAllDrafts();
-  const queueItems = useSelector(selectUnsentItems);
-  const requests = (useTasksQuery().data?.items ?? []).filter(
-    task =>
-      task.requestId &&
-      task.state === 'open' &&
-      (!caseNumber || task.caseNumber === caseNumber) &&
-      !queueItems.some(item => item.content.requestId === task.requestId),
+  const requests = useTasks(caseNumber).tasks.filter(
+    task => task.requestId && task.state === 'open',
   );
   return (
     requests.length > 0 && (
