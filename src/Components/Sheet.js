@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSheetOverlay } from '../Context/SheetOverlayContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -14,6 +15,8 @@ export const Sheet = ({ title, onClose, children }) => {
   const { t } = useTranslation();
   const { colors } = useTheme().theme;
   const sheetRef = useRef(null);
+  const { overlay, registerSheet } = useSheetOverlay();
+  useEffect(registerSheet, [registerSheet]);
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current.show();
@@ -27,6 +30,7 @@ export const Sheet = ({ title, onClose, children }) => {
       defaultOverlayOpacity={0.5}
       backdropProps={{ 'aria-hidden': true, focusable: false, tabIndex: -1 }}
       containerStyle={styles.sheet}
+      ExtraOverlayComponent={overlay}
     >
       <Row style={styles.header}>
         <AppText variant="subtitle" isHeading style={styles.title}>
@@ -51,7 +55,6 @@ export const Sheet = ({ title, onClose, children }) => {
 
 const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   sheet: {
-    maxHeight: '90%',
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -14,6 +14,7 @@ import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
 import { BluebonnetMark } from '../BluebonnetMark';
 import { Sheet } from '../Sheet';
+import { SheetOverlayProvider } from './SheetOverlayProvider';
 
 const SECOND_MS = 1000;
 
@@ -42,14 +43,8 @@ export const SessionGuard = ({ children }) => {
     recordActivity();
     return false;
   };
-  return (
-    <ActivityContext value={recordActivity}>
-      <View
-        style={styles.content}
-        onStartShouldSetResponderCapture={observeTouch}
-      >
-        {children}
-      </View>
+  const overlay = (
+    <>
       {timeoutAt !== null && (
         <IdleWarning timeoutAt={timeoutAt} onContinue={recordActivity} />
       )}
@@ -59,6 +54,18 @@ export const SessionGuard = ({ children }) => {
           <BluebonnetMark size={112} />
         </View>
       )}
+    </>
+  );
+  return (
+    <ActivityContext value={recordActivity}>
+      <SheetOverlayProvider overlay={overlay}>
+        <View
+          style={styles.content}
+          onStartShouldSetResponderCapture={observeTouch}
+        >
+          {children}
+        </View>
+      </SheetOverlayProvider>
     </ActivityContext>
   );
 };
