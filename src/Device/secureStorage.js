@@ -8,6 +8,7 @@ import {
   isKeyInvalidatedError,
   setItem,
 } from 'react-native-sensitive-info';
+import { createDeviceError } from '../Utils/deviceErrors';
 
 // The library's default access control prompts for biometrics on every read.
 const UNGATED_OPTIONS = {
@@ -16,18 +17,12 @@ const UNGATED_OPTIONS = {
 };
 const GATED_OPTIONS = { service: 'org.bluebonnetbenefits.app.gated' };
 
-const createError = (code, cause) =>
-  Object.assign(
-    new Error(`keystore operation failed with code ${code}`, { cause }),
-    { code },
-  );
-
 const throwStorageError = cause => {
-  throw createError('secure_storage_failed', cause);
+  throw createDeviceError('secure_storage_failed', cause);
 };
 
 const throwGateError = cause => {
-  throw createError(
+  throw createDeviceError(
     isAuthenticationCanceledError(cause) ? 'unlock_canceled' : 'unlock_failed',
     cause,
   );
@@ -61,7 +56,7 @@ const setGatedItem = async (key, value, authenticationPrompt) => {
   // Without a screen lock, the library stores the item ungated and reports no error.
   if (metadata.accessControl === 'none') {
     await deleteItem(key, GATED_OPTIONS);
-    throw createError('screen_lock_required');
+    throw createDeviceError('screen_lock_required');
   }
 };
 

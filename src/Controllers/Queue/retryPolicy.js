@@ -4,7 +4,7 @@ const FIRST_STALL_TIMEOUT_MS = 60_000;
 const MAX_STALL_TIMEOUT_MS = 5 * 60_000;
 
 /** Returns the delay after the given number of failures, with jitter so that phones do not retry together. */
-export const getBackoffMs = failureCount =>
+const getBackoffMs = failureCount =>
   Math.min(FIRST_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS) *
   (1 - Math.random() / 4);
 
