@@ -34,7 +34,7 @@ const SentPage = ({ uploadId, pageNumber }) => {
     />
   ) : (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={colors.onHeader}
       style={styles.indicator}

@@ -89,7 +89,7 @@ export const PageEditor = ({ editor, pageIndex, onChangeIndex, onClose }) => {
     if (editor.isCapturing) {
       return (
         <ActivityIndicator
-          aria-label={t('upload.addingPage')}
+          accessibilityLabel={t('upload.addingPage')}
           size="large"
           color={colors.primary}
           style={styles.indicator}

@@ -28,7 +28,7 @@ export const PageGrid = ({ pages, isAdding, onOpenPage, onRemovePage }) => {
         <View style={styles.cell}>
           <View style={[styles.frame, styles.pendingFrame]}>
             <ActivityIndicator
-              aria-label={t('upload.addingPage')}
+              accessibilityLabel={t('upload.addingPage')}
               color={colors.primary}
             />
           </View>

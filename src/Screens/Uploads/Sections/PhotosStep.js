@@ -11,6 +11,7 @@ import { Notice } from '../../../Components/Notice';
 import { Screen } from '../../../Components/Screen/Screen';
 import { MAX_PAGE_COUNT } from '../../../Controllers/pageCapture';
 import { useCaseSummary } from '../../../Hooks/submissions';
+import { useAnnouncement } from '../../../Hooks/useAnnouncement';
 import { ROUTES } from '../../../Navigation/routes';
 import {
   getSubmissionAppearance,
@@ -51,6 +52,11 @@ export const PhotosStep = ({ editor, onEditChoice, onOpenPage }) => {
   const { draft, isCapturing, captureError } = editor;
   const pageCount = draft.pages.length;
   const hasPages = pageCount > 0;
+  const pageTotal = t('upload.pageTotal', {
+    number: pageCount,
+    total: MAX_PAGE_COUNT,
+  });
+  useAnnouncement(hasPages && pageTotal);
 
   const cameraButton = (
     <AppButton
@@ -94,11 +100,8 @@ export const PhotosStep = ({ editor, onEditChoice, onOpenPage }) => {
           <AppText variant="bodyStrong" isHeading>
             {t('upload.pagesTitle')}
           </AppText>
-          <AppText variant="secondary" color="secondaryText" aria-live="polite">
-            {t('upload.pageTotal', {
-              number: pageCount,
-              total: MAX_PAGE_COUNT,
-            })}
+          <AppText variant="secondary" color="secondaryText">
+            {pageTotal}
           </AppText>
         </Row>
         {(hasPages || isCapturing) && (
