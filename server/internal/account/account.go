@@ -76,6 +76,8 @@ type Service struct {
 
 	// AfterContactChange runs after a phone or the email changes.
 	AfterContactChange []Hook
+	// LockBeforeDelete takes the locks that BeforeDelete needs and that other transactions take before the user's row lock.
+	LockBeforeDelete []Hook
 	// BeforeDelete runs before a user's row is deleted.
 	BeforeDelete []Hook
 }

@@ -16,6 +16,9 @@ func (s *Service) DeleteAccount(ctx context.Context, principal session.Principal
 		return err
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := runHooks(tx, s.LockBeforeDelete, user.ID); err != nil {
+			return err
+		}
 		user, err := s.beginAccountChange(tx, principal, user.Username)
 		if err != nil {
 			return err

@@ -25,6 +25,15 @@ func (s *Service) UnlinkCase(ctx context.Context, userID uuid.UUID, caseNumber s
 	})
 }
 
+// LockLinkedCases locks the cases of userID until tx ends. Every transaction locks cases before users.
+func LockLinkedCases(tx *gorm.DB, userID uuid.UUID) error {
+	caseNumbers, err := listLinkedCaseNumbers(tx, userID)
+	if err != nil {
+		return err
+	}
+	return lockCases(tx, caseNumbers)
+}
+
 // UnlinkAllCases deletes every link of userID.
 func (s *Service) UnlinkAllCases(tx *gorm.DB, userID uuid.UUID) error {
 	caseNumbers, err := listLinkedCaseNumbers(tx, userID)
