@@ -90,6 +90,6 @@ type Service struct {
 
 	// AfterPreferenceChange runs inside the transaction that changes a user's preferences.
 	AfterPreferenceChange func(tx *gorm.DB, userID uuid.UUID) error
-	// AfterLetterNoticeRejected runs when a user's only address for NewLetter alerts is permanently refused.
+	// AfterLetterNoticeRejected runs when a NewLetter alert was rejected or has expired at each of a user's SMS and email addresses.
 	AfterLetterNoticeRejected func(tx *gorm.DB, userID uuid.UUID) error
 }

@@ -101,7 +101,7 @@ func (s *Service) deliverAlert(ctx context.Context, job delivery) error {
 	}
 	if now.Sub(message.CreatedAt) > maxDeliveryAge {
 		slog.WarnContext(ctx, "alert delivery expired", "alertId", job.AlertID, "channel", job.Channel)
-		return nil
+		return s.recordLetterNoticeFailure(db, job, message)
 	}
 	if sendAt := notification.ComputeSendTime(job.Channel, now); sendAt.After(now) {
 		return deliverJob.EnqueueAt(s.Outbox, db, sendAt, job)
@@ -111,7 +111,10 @@ func (s *Service) deliverAlert(ctx context.Context, job delivery) error {
 		return err
 	}
 	slog.WarnContext(ctx, "alert recipient rejected", "alertId", job.AlertID, "channel", job.Channel)
-	return db.Transaction(func(tx *gorm.DB) error { return s.handleRejection(tx, job, message) })
+	if job.Channel == notification.Push {
+		return db.Where("id = ?", job.DestinationID).Delete(&pushToken{}).Error
+	}
+	return s.recordLetterNoticeFailure(db, job, message)
 }
 
 func (s *Service) sendMessage(ctx context.Context, job delivery, message pendingMessage) error {
@@ -127,16 +130,26 @@ func (s *Service) sendMessage(ctx context.Context, job delivery, message pending
 	})
 }
 
-func (s *Service) handleRejection(tx *gorm.DB, job delivery, message pendingMessage) error {
-	if job.Channel == notification.Push {
-		return tx.Where("id = ?", job.DestinationID).Delete(&pushToken{}).Error
-	}
-	if message.Type != NewLetter {
+// recordFailedDestinationSQL returns whether the alert has now failed at every SMS and email address.
+const recordFailedDestinationSQL = `
+UPDATE alerts SET failed_destination_ids = array_append(failed_destination_ids, ?::uuid) WHERE id = ?
+RETURNING NOT EXISTS (
+	SELECT FROM list_alert_destinations(user_id, type) WHERE channel <> 'push' AND destination_id <> ALL (failed_destination_ids))`
+
+// recordLetterNoticeFailure records that an SMS or email of a NewLetter alert will never arrive. It ignores other deliveries.
+func (s *Service) recordLetterNoticeFailure(db *gorm.DB, job delivery, message pendingMessage) error {
+	if message.Type != NewLetter || job.Channel == notification.Push {
 		return nil
 	}
-	addressCount, err := CountLetterNoticeAddresses(tx, message.UserID)
-	if err != nil || addressCount > 1 {
-		return err
-	}
-	return s.AfterLetterNoticeRejected(tx, message.UserID)
+	return db.Transaction(func(tx *gorm.DB) error {
+		// The user is locked before the alert, as in the hooks of a lost link.
+		if err := LockUsers(tx, message.UserID); err != nil {
+			return err
+		}
+		var isUndeliverable bool
+		if err := tx.Raw(recordFailedDestinationSQL, job.DestinationID, job.AlertID).Scan(&isUndeliverable).Error; err != nil || !isUndeliverable {
+			return err
+		}
+		return s.AfterLetterNoticeRejected(tx, message.UserID)
+	})
 }
