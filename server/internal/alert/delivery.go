@@ -54,10 +54,14 @@ const claimDeliveriesSQL = `
 	)
 	SELECT id AS alert_id, channel, destination_id, is_reminder FROM claimed, list_alert_destinations(user_id, type)`
 
+// A postponed message about a document request is dropped once an upload answers the request.
 const selectPendingMessageSQL = `
 	SELECT alerts.user_id, alerts.type, alerts.created_at, language, address, platform
 	FROM alerts JOIN users ON users.id = alerts.user_id, list_alert_destinations(alerts.user_id, alerts.type)
-	WHERE alerts.id = ? AND channel = ? AND destination_id = ? AND ` + isVisibleSQL
+	WHERE alerts.id = ? AND channel = ? AND destination_id = ? AND NOT EXISTS (
+	SELECT FROM uploads
+	WHERE uploads.case_number = alerts.case_number AND request_id = alerts.parameters ->> 'requestId' AND status <> 'failed'
+) AND ` + isVisibleSQL
 
 // RegisterJobs registers the package's job handlers.
 func (s *Service) RegisterJobs() {
