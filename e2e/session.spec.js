@@ -76,6 +76,23 @@ test('Stay signed in extends the session on the phone and the server', async ({
   await app.openTile('settings');
 });
 
+test('the idle warning shows above an open sheet, which then stays open', async ({
+  app,
+  backend,
+  page,
+}) => {
+  await app.signIn(await backend.createLimitedAccount());
+  await app.openTile('settings');
+  await app.tap('signOut.action');
+  await app.expectText('signOut.message');
+  await page.clock.fastForward(13 * MINUTE_MS);
+
+  await app.tap('idle.stay');
+
+  await expect(app.getButton('idle.stay')).toBeHidden();
+  await app.expectText('signOut.message');
+});
+
 test('a touch restarts the idle timer, also across a restart', async ({
   app,
   backend,
