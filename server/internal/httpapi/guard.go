@@ -5,6 +5,7 @@ import (
 	"context"
 	"encoding/json"
 	"errors"
+	"net/url"
 	"strings"
 	"sync"
 	"unicode/utf8"
@@ -76,7 +77,11 @@ func getBearerToken(c *fiber.Ctx) string {
 // validateParameters checks string parameters. The generated code parses the other types.
 func validateParameters(c *fiber.Ctx, parameters openapi3.Parameters) error {
 	for _, reference := range parameters {
-		parameter, value := reference.Value, getParameterValue(c, reference.Value)
+		parameter := reference.Value
+		value, err := getParameterValue(c, parameter)
+		if err != nil {
+			return apperror.ErrNotFound
+		}
 		if value == "" && parameter.Required {
 			return apperror.NewInvalidField(parameter.Name, "required")
 		}
@@ -94,14 +99,15 @@ func validateParameters(c *fiber.Ctx, parameters openapi3.Parameters) error {
 	return nil
 }
 
-func getParameterValue(c *fiber.Ctx, parameter *openapi3.Parameter) string {
+// getParameterValue returns the value that the handler will see: the generated code unescapes a path parameter.
+func getParameterValue(c *fiber.Ctx, parameter *openapi3.Parameter) (string, error) {
 	switch parameter.In {
 	case openapi3.ParameterInPath:
-		return c.Params(parameter.Name)
+		return url.PathUnescape(c.Params(parameter.Name))
 	case openapi3.ParameterInHeader:
-		return c.Get(parameter.Name)
+		return c.Get(parameter.Name), nil
 	default:
-		return c.Query(parameter.Name)
+		return c.Query(parameter.Name), nil
 	}
 }
 
