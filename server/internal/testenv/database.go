@@ -94,6 +94,22 @@ func CreateUnmigratedDatabase(t testing.TB) string {
 	return databaseURL
 }
 
+// DisconnectDatabase ends the server's connections, and makes PostgreSQL refuse new ones until the test ends.
+func (e *Env) DisconnectDatabase() {
+	e.T.Helper()
+	var name string
+	require.NoError(e.T, e.App.DB.Raw("SELECT current_database()").Scan(&name).Error)
+	admin := connectAsAdmin(e.T)
+	allowConnections := func(isAllowed bool) {
+		_, err := admin.Exec(context.Background(), fmt.Sprintf("ALTER DATABASE %s ALLOW_CONNECTIONS %t", name, isAllowed))
+		require.NoError(e.T, err)
+	}
+	allowConnections(false)
+	e.T.Cleanup(func() { allowConnections(true) })
+	_, err := admin.Exec(e.T.Context(), "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1 AND usename = user", name)
+	require.NoError(e.T, err)
+}
+
 func connectAsAdmin(t testing.TB) *pgx.Conn {
 	t.Helper()
 	admin, err := localstore.ConnectAsAdmin(t.Context(), postgresURL)

@@ -89,7 +89,8 @@ func (e *Env) StartWorker() {
 
 func (e *Env) runUntilCleanup(run func(context.Context) error) {
 	var running sync.WaitGroup
-	running.Go(func() { assert.NoError(e.T, run(e.T.Context())) })
+	ctx := e.T.Context()
+	running.Go(func() { assert.NoError(e.T, run(ctx)) })
 	e.T.Cleanup(running.Wait)
 }
 
