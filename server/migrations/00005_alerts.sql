@@ -10,6 +10,8 @@ CREATE TABLE alerts (
     parameters              jsonb NOT NULL,
     read                    boolean NOT NULL DEFAULT false,
     is_delivery_scheduled   boolean NOT NULL DEFAULT false,
+    -- The destination_id values of list_alert_destinations at which a new_letter alert was rejected or expired.
+    failed_destination_ids  uuid[] NOT NULL DEFAULT '{}',
     created_at              timestamptz NOT NULL,
     UNIQUE (user_id, dedupe_key)
 );

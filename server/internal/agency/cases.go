@@ -12,8 +12,8 @@ import (
 // MaxLookupSize is the largest number of ids in one lookup.
 const MaxLookupSize = 500
 
-// LookupCases returns one record each for up to MaxLookupSize cases. It omits unknown cases, and logs
-// and omits malformed records, so that one cannot block the others.
+// LookupCases returns one record each for up to MaxLookupSize cases. It omits unknown cases. A malformed
+// record is logged and returned as IsPartial, or omitted, so that it cannot block the others.
 func (c *Client) LookupCases(ctx context.Context, caseNumbers []string) ([]CaseRecord, error) {
 	var response struct {
 		Items []json.RawMessage `json:"items"`
@@ -29,8 +29,11 @@ func (c *Client) LookupCases(ctx context.Context, caseNumbers []string) ([]CaseR
 	for _, item := range response.Items {
 		record, err := decodeCaseRecord(item)
 		if err != nil {
-			slog.WarnContext(ctx, "malformed case record skipped", "error", err)
-			continue
+			slog.WarnContext(ctx, "malformed case record", "error", err)
+			var hasPeople bool
+			if record, hasPeople = decodePartialRecord(item); !hasPeople {
+				continue
+			}
 		}
 		if pendingNumbers[record.CaseNumber] {
 			delete(pendingNumbers, record.CaseNumber)

@@ -39,6 +39,8 @@ type CaseRecord struct {
 	Requests           []DocumentRequest `json:"requests"`
 	WebUploads         []WebUpload       `json:"webUploads"`
 	Interview          *Interview        `json:"interview,omitempty"`
+	// IsPartial marks a malformed record of which only CaseNumber, Version, Members and RepresentativeIDs were read.
+	IsPartial bool `json:"-"`
 }
 
 // Member is a person in the household.
@@ -111,4 +113,18 @@ func decodeCaseRecord(encodedRecord []byte) (CaseRecord, error) {
 		return record, fmt.Errorf("unknown program %q, status %q or period %q", record.Program, record.Status, record.Period)
 	}
 	return record, nil
+}
+
+// decodePartialRecord reads the people of a malformed record, so that a bad date cannot delay a revocation.
+func decodePartialRecord(encodedRecord []byte) (CaseRecord, bool) {
+	var people struct {
+		CaseNumber        string
+		Version           int64
+		Members           []Member
+		RepresentativeIDs []string
+	}
+	if json.Unmarshal(encodedRecord, &people) != nil || people.Members == nil || people.RepresentativeIDs == nil {
+		return CaseRecord{}, false
+	}
+	return CaseRecord{CaseNumber: people.CaseNumber, Version: people.Version, Members: people.Members, RepresentativeIDs: people.RepresentativeIDs, IsPartial: true}, true
 }

@@ -9,8 +9,8 @@ import (
 	"bluebonnetbenefits.org/server/internal/cases"
 )
 
-// AnnounceCaseChanges refreshes the apps of everyone verified on a changed case, and alerts them to a new status.
-func (s *Service) AnnounceCaseChanges(tx *gorm.DB, changes []cases.Change) error {
+// PublishCaseChanges refreshes the apps of everyone verified on a changed case, and alerts them to a new status.
+func (s *Service) PublishCaseChanges(tx *gorm.DB, changes []cases.Change) error {
 	var caseNumbers []string
 	changeByCaseNumber := make(map[string]cases.Change, len(changes))
 	for _, change := range changes {

@@ -19,7 +19,7 @@ func (a *App) wireAlerts() error {
 	}
 	a.Paperless = &paperless.Service{DB: a.DB, Outbox: a.Outbox, Agency: a.Agency, Alerts: a.Alerts}
 
-	a.Cases.AfterChange = append(a.Cases.AfterChange, a.Alerts.AnnounceCaseChanges)
+	a.Cases.AfterChange = append(a.Cases.AfterChange, a.Alerts.PublishCaseChanges)
 	a.Cases.AfterAccessGained = append(a.Cases.AfterAccessGained, a.Paperless.ApplyToGainedLinks, a.Alerts.RefreshLinkedUsers)
 	a.Cases.AfterAccessLost = append(a.Cases.AfterAccessLost, a.Paperless.RestoreForLostLinks, a.Alerts.DeleteCaseAlerts, a.Alerts.RefreshLinkedUsers)
 	a.Accounts.AfterContactChange = append(a.Accounts.AfterContactChange, a.Paperless.DisableIfUnreachable)

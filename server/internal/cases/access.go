@@ -22,16 +22,21 @@ func SelectVerifiedCaseNumbers(db *gorm.DB, userID uuid.UUID) *gorm.DB {
 // apperror.ErrUpgradeRequired and anyone else apperror.ErrNotFound, whether or not the case exists.
 func (s *Service) AuthorizeCaseAccess(ctx context.Context, principal session.Principal, caseNumber string) error {
 	db := s.DB.WithContext(ctx)
+	var isVerified bool
+	err := db.Raw("SELECT ? IN (?)", caseNumber, SelectVerifiedCaseNumbers(db, principal.UserID)).Scan(&isVerified).Error
+	if err != nil || isVerified {
+		return err
+	}
+	return s.DenyAccess(ctx, principal)
+}
+
+// DenyAccess audits a request for case data that principal may not see, and returns its error.
+func (s *Service) DenyAccess(ctx context.Context, principal session.Principal) error {
 	denial := apperror.ErrUpgradeRequired
 	if principal.HasFullAccess() {
-		var isVerified bool
-		err := db.Raw("SELECT ? IN (?)", caseNumber, SelectVerifiedCaseNumbers(db, principal.UserID)).Scan(&isVerified).Error
-		if err != nil || isVerified {
-			return err
-		}
 		denial = apperror.ErrNotFound
 	}
-	return errors.Join(denial, audit.Record(db, principal.UserID, audit.AccessDenied, denial.Code))
+	return errors.Join(denial, audit.Record(s.DB.WithContext(ctx), principal.UserID, audit.AccessDenied, denial.Code))
 }
 
 // FindVerifiedLinks returns the links of everyone who may see any of caseNumbers.

@@ -119,3 +119,16 @@ func BenchmarkListCases_SlowAgency(b *testing.B) {
 		require.True(b, holder.ListCases().Stale)
 	}
 }
+
+func TestRefreshCases_AppliesARevocationInAMalformedRecord(t *testing.T) {
+	t.Parallel()
+	env := testenv.New(t)
+	household := env.CreateHousehold()
+	caseNumber := household.CaseNumbers[0]
+	representative := env.CreateFullAccessUser(household.Representative, caseNumber)
+
+	env.PatchCase(caseNumber, testenv.JSON{"status": "unknown", "representativeAuthorized": false})
+	env.RefreshCases(caseNumber)
+
+	assert.False(t, representative.ListCases().Items[0].Verified)
+}

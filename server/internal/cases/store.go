@@ -24,6 +24,10 @@ func lockCases(tx *gorm.DB, caseNumbers []string) error {
 // caseNumbers and runs the hooks. The caller holds the locks of caseNumbers.
 func (s *Service) storeRecords(tx *gorm.DB, caseNumbers []string, records []agency.CaseRecord) error {
 	now := s.Clock.Now()
+	records, err := storePartialRecords(tx, records)
+	if err != nil {
+		return err
+	}
 	cachedCases, err := recordSyncResults(tx, caseNumbers, records, now)
 	if err != nil {
 		return err
@@ -43,6 +47,23 @@ func (s *Service) storeRecords(tx *gorm.DB, caseNumbers []string, records []agen
 		return err
 	}
 	return runHooks(tx, s.AfterAccessGained, gainedLinks)
+}
+
+// storePartialRecords stores who may see the cases of partial records, and returns the complete records.
+func storePartialRecords(tx *gorm.DB, records []agency.CaseRecord) ([]agency.CaseRecord, error) {
+	var completeRecords []agency.CaseRecord
+	for _, record := range records {
+		if !record.IsPartial {
+			completeRecords = append(completeRecords, record)
+			continue
+		}
+		people := Case{SelfPersonIDs: record.ListSelfPersonIDs(), RepresentativeIDs: record.RepresentativeIDs}
+		err := tx.Select("self_person_ids", "representative_ids").Where("case_number = ? AND version < ?", record.CaseNumber, record.Version).Updates(&people).Error
+		if err != nil {
+			return nil, err
+		}
+	}
+	return completeRecords, nil
 }
 
 // recordSyncResults confirms the cached cases that have a record, flags the others, and returns both.

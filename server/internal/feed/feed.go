@@ -60,7 +60,7 @@ func (f *Follower) run(ctx context.Context) error {
 	if err := f.DB.WithContext(ctx).Table("feed_state").Take(&current).Error; err != nil {
 		return err
 	}
-	err := f.catchUp(ctx, &current)
+	err := f.processPendingEvents(ctx, &current)
 	if ctx.Err() != nil {
 		return ctx.Err()
 	}
@@ -73,7 +73,7 @@ func (f *Follower) run(ctx context.Context) error {
 	return f.saveState(ctx, current)
 }
 
-func (f *Follower) catchUp(ctx context.Context, current *state) error {
+func (f *Follower) processPendingEvents(ctx context.Context, current *state) error {
 	startedAt := f.Clock.Now()
 	hasMore, err := f.applyPages(ctx, current)
 	if err != nil {

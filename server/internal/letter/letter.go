@@ -3,6 +3,7 @@ package letter
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/jonboulle/clockwork"
@@ -13,7 +14,6 @@ import (
 	"bluebonnetbenefits.org/server/internal/apperror"
 	"bluebonnetbenefits.org/server/internal/blob"
 	"bluebonnetbenefits.org/server/internal/cases"
-	"bluebonnetbenefits.org/server/internal/database"
 	"bluebonnetbenefits.org/server/internal/outbox"
 	"bluebonnetbenefits.org/server/internal/pagination"
 	"bluebonnetbenefits.org/server/internal/session"
@@ -84,12 +84,12 @@ func (s *Service) ListLetters(ctx context.Context, principal session.Principal, 
 
 // GetLetter returns a letter of one of the user's verified cases.
 func (s *Service) GetLetter(ctx context.Context, principal session.Principal, letterID string) (Letter, error) {
-	if !principal.HasFullAccess() {
-		return Letter{}, apperror.ErrUpgradeRequired
-	}
 	var letter Letter
 	err := s.selectVisibleLetters(ctx, principal).Where("letters.id = ?", letterID).Take(&letter).Error
-	return letter, database.MapNotFound(err)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Letter{}, s.Cases.DenyAccess(ctx, principal)
+	}
+	return letter, err
 }
 
 // MarkRead sets the user's own read flag.

@@ -216,3 +216,14 @@ func TestSync_SkipsMalformedAndRepeatedLetterIDs(t *testing.T) {
 
 	assert.Len(t, listLetters(holder, "").Items, 1)
 }
+
+func TestGetLetter_AuditsADeniedRead(t *testing.T) {
+	t.Parallel()
+	env := testenv.New(t)
+	createHolderWithLetters(env, agency.Letter{ID: "letter", Title: "Notice", SentAt: env.Clock.Now()})
+	stranger, _ := env.CreateCaseHolder()
+
+	stranger.Get("/letters/letter").RequireStatus(http.StatusNotFound)
+
+	assert.Equal(t, 1, env.CountRows("audit_events", "action = 'access_denied' AND user_id = ?", stranger.User.ID))
+}
