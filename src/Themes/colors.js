@@ -15,7 +15,6 @@ const buildPalette = (colors, tintOpacity) => ({
   badge: '#C92A22',
   backdrop: addAlpha(BLACK, 0.6),
   photoBackground: BLACK,
-  pressed: addAlpha(colors.text, 0.08),
   primaryTint: addAlpha(colors.primary, tintOpacity),
   successTint: addAlpha(colors.success, tintOpacity),
   warningTint: addAlpha(colors.warning, tintOpacity),

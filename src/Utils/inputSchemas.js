@@ -24,6 +24,8 @@ const digitsSchema = v.pipe(
   v.nonEmpty('required'),
 );
 
+export const PHONE_TYPES = ['mobile', 'home', 'work'];
+
 /** Outputs E.164. */
 export const phoneSchema = v.pipe(
   digitsSchema,

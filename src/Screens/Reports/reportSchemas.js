@@ -1,6 +1,7 @@
 import moment from 'moment';
 import * as v from 'valibot';
 import {
+  PHONE_TYPES,
   dateOfBirthSchema,
   phoneSchema,
   requiredTextSchema,
@@ -11,7 +12,6 @@ import { zipSchema } from '../../Utils/zipSchema';
 // Each schema takes a form's values as typed and outputs the API's payload.
 // server/testdata/vectors/report.json specifies the rules for both the app and the server.
 
-export const PHONE_TYPES = ['mobile', 'home', 'work'];
 export const HOUSEHOLD_ACTIONS = ['add', 'remove'];
 export const RELATIONSHIPS = [
   'spouse',

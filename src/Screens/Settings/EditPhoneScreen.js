@@ -12,10 +12,12 @@ import { useCodeFlow } from '../../Hooks/codeFlow';
 import { useUser, useUserMutation } from '../../Hooks/user';
 import { ROUTES } from '../../Navigation/routes';
 import { formatPhone } from '../../Utils/formatting';
-import { currentPasswordSchema, phoneSchema } from '../../Utils/inputSchemas';
+import {
+  PHONE_TYPES,
+  currentPasswordSchema,
+  phoneSchema,
+} from '../../Utils/inputSchemas';
 import { DeletePhoneButton } from './Sections/DeletePhoneButton';
-
-const PHONE_TYPES = ['mobile', 'home', 'work'];
 
 const phoneInputSchema = v.object({
   number: phoneSchema,

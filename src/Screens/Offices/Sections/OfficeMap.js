@@ -53,7 +53,7 @@ export const OfficeMap = ({ header, origin, offices, onTimeout }) => {
         />
         {!isLoaded && (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessibilityLabel={t('common.loading')}
             size="large"
             color={colors.primary}
             style={StyleSheet.absoluteFill}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../Components/AppButton';
 import { RowCard } from '../../../Components/Card';
+import { DoubleTapGuard } from '../../../Components/DoubleTapGuard';
 import { ErrorNotice } from '../../../Components/ErrorNotice';
 import { FindOfficeRow } from '../../../Components/HelpOptions';
 import { ListRow } from '../../../Components/ListRow';
@@ -103,7 +104,11 @@ export const QueuedReceipt = ({ item }) => {
   return (
     <Screen
       title={t('receipt.title')}
-      footer={<AppButton {...primaryAction} />}
+      footer={
+        <DoubleTapGuard>
+          <AppButton {...primaryAction} />
+        </DoubleTapGuard>
+      }
     >
       <ReceiptHero
         submission={submission}

@@ -7,6 +7,7 @@ import { getUploadReceiptPath } from '../../../API/uploads';
 import { AppButton } from '../../../Components/AppButton';
 import { AppText } from '../../../Components/AppText';
 import { Card, RowCard } from '../../../Components/Card';
+import { DoubleTapGuard } from '../../../Components/DoubleTapGuard';
 import { HelpOptions } from '../../../Components/HelpOptions';
 import { Column } from '../../../Components/Layout';
 import { ListRow } from '../../../Components/ListRow';
@@ -165,7 +166,7 @@ export const SentReceipt = ({ kind, id }) => {
   return (
     <Screen
       title={t('receipt.title')}
-      footer={footer}
+      footer={<DoubleTapGuard>{footer}</DoubleTapGuard>}
       onRefresh={query.refetch}
     >
       <ConnectionBanner query={query} />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { PillField } from '../../../Components/Form/ChoiceFields';
 import { PhoneField } from '../../../Components/Form/TypedFields';
 import { Notice } from '../../../Components/Notice';
-import { PHONE_TYPES } from '../reportSchemas';
+import { PHONE_TYPES } from '../../../Utils/inputSchemas';
 
 export const PhoneFields = () => {
   const { t } = useTranslation();
