@@ -94,7 +94,7 @@ func (o Overview) FindLink(caseNumber string) (LinkedCase, error) {
 
 func (s *Service) findLinkedCaseRows(ctx context.Context, userID uuid.UUID) ([]linkedCaseRow, error) {
 	var rows []linkedCaseRow
-	err := s.DB.WithContext(ctx).Raw(linkedCasesSQL, userID).Scan(&rows).Error
+	err := s.DB.WithContext(ctx).Raw(linkedCasesSQL, userID).Find(&rows).Error
 	return rows, err
 }
 

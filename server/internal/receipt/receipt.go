@@ -3,12 +3,14 @@ package receipt
 
 import (
 	"bytes"
+	"context"
 	"fmt"
 	"time"
 
 	"codeberg.org/go-pdf/fpdf"
 	"golang.org/x/image/font/gofont/gobold"
 	"golang.org/x/image/font/gofont/goregular"
+	"golang.org/x/sync/semaphore"
 
 	"bluebonnetbenefits.org/server/internal/locale"
 	"bluebonnetbenefits.org/server/internal/submission"
@@ -26,6 +28,11 @@ const (
 	fontFamily = "Go"
 	appName    = "Bluebonnet Benefits"
 )
+
+// maxConcurrentRenders bounds memory and CPU: fpdf allocates several megabytes to parse and subset the fonts.
+const maxConcurrentRenders = 2
+
+var renderSlots = semaphore.NewWeighted(maxConcurrentRenders)
 
 type color struct{ red, green, blue int }
 
@@ -82,7 +89,12 @@ type page struct {
 }
 
 // RenderPDF returns a one-page PDF.
-func (r Receipt) RenderPDF() ([]byte, error) {
+func (r Receipt) RenderPDF(ctx context.Context) ([]byte, error) {
+	if err := renderSlots.Acquire(ctx, 1); err != nil {
+		return nil, fmt.Errorf("wait for a receipt render slot: %w", err)
+	}
+	defer renderSlots.Release(1)
+
 	p := page{Fpdf: fpdf.New("P", "pt", "Letter", ""), language: r.Language}
 	// fpdf writes into the font data while it builds a subset.
 	p.AddUTF8FontFromBytes(fontFamily, "", bytes.Clone(goregular.TTF))

@@ -33,5 +33,5 @@ func (s *Service) RenderReceipt(ctx context.Context, principal session.Principal
 	return receipt.Receipt{
 		Language: principal.Language, Title: receiptTitle, Record: report.Record, SubmittedAt: report.SubmittedAt, CreatedAt: s.Clock.Now(),
 		Details: []receipt.Row{{Label: categoryLabel, Value: categoryNames[report.Category].Render(principal.Language)}}, HasProcessedStep: true,
-	}.RenderPDF()
+	}.RenderPDF(ctx)
 }

@@ -83,6 +83,9 @@ func (s *Service) SignToken(sessionID uuid.UUID, expiresAt time.Time) (string, e
 	}).SignedString(s.signingKey)
 }
 
+// The request does not wait for the disk: a write that a PostgreSQL crash loses can only end a session earlier.
+const recordActivitySQL = `UPDATE sessions SET last_active_at = ? FROM set_config('synchronous_commit', 'off', true) WHERE id = ?`
+
 // Authenticate returns the Principal of token and records activity on its session.
 func (s *Service) Authenticate(ctx context.Context, token string) (Principal, error) {
 	principal, err := s.FindPrincipal(ctx, token)
@@ -90,7 +93,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 	if err != nil || now.Sub(principal.LastActiveAt) < ActivityWriteInterval {
 		return principal, err
 	}
-	return principal, s.db.WithContext(ctx).Exec("UPDATE sessions SET last_active_at = ? WHERE id = ?", now, principal.SessionID).Error
+	return principal, s.db.WithContext(ctx).Exec(recordActivitySQL, now, principal.SessionID).Error
 }
 
 // FindPrincipal is Authenticate without recording activity.
@@ -100,10 +103,11 @@ func (s *Service) FindPrincipal(ctx context.Context, token string) (Principal, e
 		return Principal{}, ErrNoSession
 	}
 	var principal Principal
+	// Unlike Scan, Find does not format the statement for the logger.
 	result := s.db.WithContext(ctx).Raw(`
 		SELECT sessions.id AS session_id, user_id, person_id, language, last_active_at
 		FROM sessions JOIN users ON users.id = user_id
-		WHERE sessions.id = ? AND last_active_at > ?`, claims.ID, s.clock.Now().Add(-idleTimeout)).Scan(&principal)
+		WHERE sessions.id = ? AND last_active_at > ?`, claims.ID, s.clock.Now().Add(-idleTimeout)).Find(&principal)
 	if result.Error == nil && result.RowsAffected == 0 {
 		return Principal{}, ErrNoSession
 	}

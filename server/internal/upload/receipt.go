@@ -43,5 +43,5 @@ func (s *Service) RenderReceipt(ctx context.Context, principal session.Principal
 			{Label: docTypeLabel, Value: docTypeNames[upload.DocType].Render(principal.Language)},
 			{Label: pageCountLabel, Value: strconv.Itoa(upload.PageCount)},
 		},
-	}.RenderPDF()
+	}.RenderPDF(ctx)
 }
