@@ -37,6 +37,7 @@ type Entry struct {
 	UploadStatus string
 	Category     string
 	ReportStatus string
+	Counts
 }
 
 // Counts are the totals of all pages.
@@ -68,7 +69,10 @@ const entriesSQL = `
 	UNION ALL
 	SELECT id::text, 'report', submitted_at, '', '', '', '', category, status FROM (?) AS reports`
 
-const countsSQL = `SELECT (SELECT count(*) FROM (?) AS uploads) AS upload_count, (SELECT count(*) FROM (?) AS reports) AS report_count`
+// The window covers every entry, because the cursor's condition applies outside this query.
+const countedEntriesSQL = `
+	SELECT *, count(*) FILTER (WHERE type = 'upload') OVER () AS upload_count, count(*) FILTER (WHERE type = 'report') OVER () AS report_count
+	FROM (` + entriesSQL + `) AS uncounted`
 
 // StoreStatusChanges stores the past statuses of changes. It is a cases.Service.AfterChange hook.
 func StoreStatusChanges(tx *gorm.DB, changes []cases.Change) error {
@@ -95,14 +99,12 @@ func (s *Service) GetHistory(ctx context.Context, principal session.Principal, c
 	uploads := upload.ScopeVisibleTo(principal.UserID)(db.Table("uploads").Where("case_number = ?", caseNumber))
 	reports := report.ScopeVisibleTo(principal.UserID)(db.Table("change_reports").Where("case_number = ?", caseNumber))
 
-	entries := db.Table("(?) AS entries", gorm.Expr(entriesSQL, caseNumber, caseNumber, uploads, reports))
+	entries := db.Table("(?) AS entries", gorm.Expr(countedEntriesSQL, caseNumber, caseNumber, uploads, reports))
 	page, err := pagination.FindPage(entries, pagination.Columns{Time: "occurred_at", ID: "id"}, cursor, func(entry Entry) pagination.Key {
 		return pagination.Key{Time: entry.OccurredAt, ID: entry.ID}
 	})
-	if err != nil {
+	if err != nil || len(page.Items) == 0 {
 		return History{}, err
 	}
-	var counts Counts
-	err = db.Raw(countsSQL, uploads, reports).Scan(&counts).Error
-	return History{Page: page, Counts: counts}, err
+	return History{Page: page, Counts: page.Items[0].Counts}, nil
 }

@@ -5,6 +5,7 @@ import (
 	"context"
 	"time"
 
+	"github.com/gofiber/fiber/v2"
 	"github.com/google/uuid"
 
 	"bluebonnetbenefits.org/server/internal/report"
@@ -15,6 +16,13 @@ import (
 type SubmissionServices struct {
 	Uploads *upload.Service
 	Reports *report.Service
+}
+
+// uploadPageResponse replaces the generated response, which copies the whole body into Fiber's buffer.
+type uploadPageResponse []byte
+
+func (page uploadPageResponse) VisitGetUploadPageResponse(c *fiber.Ctx) error {
+	return c.Type("jpg").SendStream(bytes.NewReader(page), len(page))
 }
 
 // convertOptionalToUTC makes a time encode the same whether it came from the request or from PostgreSQL.
@@ -66,7 +74,7 @@ func (h handlers) GetUpload(ctx context.Context, request GetUploadRequestObject)
 
 func (h handlers) GetUploadPage(ctx context.Context, request GetUploadPageRequestObject) (GetUploadPageResponseObject, error) {
 	page, err := h.Uploads.ReadPage(ctx, getPrincipal(ctx).UserID, request.ID, request.PageNumber)
-	return GetUploadPage200ImageJpegResponse{Body: bytes.NewReader(page)}, err
+	return uploadPageResponse(page), err
 }
 
 func (h handlers) GetUploadReceipt(ctx context.Context, request GetUploadReceiptRequestObject) (GetUploadReceiptResponseObject, error) {
