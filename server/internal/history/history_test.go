@@ -80,3 +80,20 @@ func TestGetCaseHistory_PagesThroughSimultaneousEntries(t *testing.T) {
 	assert.Len(t, secondPage.Items, 10)
 	assert.Len(t, isListedByID, 60)
 }
+
+func TestGetCaseHistory_CountsSubmissionsOfEarlierPages(t *testing.T) {
+	t.Parallel()
+	env := testenv.New(t)
+	record := agency.CaseRecord{Program: "SNAP", Status: "active"}
+	for index := range 60 {
+		record.StatusChanges = append(record.StatusChanges, agency.StatusChange{Status: "active", ChangedAt: testenv.StartTime.AddDate(0, 0, -1-index)})
+	}
+	holder, caseNumber := env.CreateHolderOfCase(record)
+	holder.SubmitUpload(testenv.UploadRequest{CaseNumber: caseNumber})
+	firstPage := getHistory(holder, caseNumber, "")
+	require.NotNil(t, firstPage.NextCursor)
+
+	secondPage := getHistory(holder, caseNumber, "?cursor="+*firstPage.NextCursor)
+
+	assert.Equal(t, 1, secondPage.UploadCount)
+}

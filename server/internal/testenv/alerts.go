@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/fasthttp/websocket"
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"bluebonnetbenefits.org/server/internal/alert"
@@ -110,16 +109,4 @@ func (s Socket) ReadCloseCode() int {
 	var closeError *websocket.CloseError
 	require.ErrorAs(s.env.T, err, &closeError)
 	return closeError.Code
-}
-
-// InsertUserRows stores userCount limited users with a verified email and no password, for benchmarks.
-func (e *Env) InsertUserRows(userCount int) []uuid.UUID {
-	e.T.Helper()
-	var userIDs []uuid.UUID
-	require.NoError(e.T, e.App.DB.Raw(`
-		INSERT INTO users (id, username, password_hash, email, email_verified, access_level, person_id, first_name, paperless, language, created_at)
-		SELECT gen_random_uuid(), 'bulk' || number, '', 'bulk@example.org', true, 'limited', '', '', false, 'en', now()
-		FROM generate_series(1, ?::int) AS number
-		RETURNING id`, userCount).Scan(&userIDs).Error)
-	return userIDs
 }
