@@ -19,7 +19,7 @@ import (
 const initialAmountCents, changedAmountCents = 61200, 30600
 
 // createTrackedCases links caseCount cases to one full-access user by SQL, bypassing the limit on links.
-func createTrackedCases(env *testenv.Env, caseCount int) []string {
+func createTrackedCases(env *testenv.Env, caseCount int) {
 	holder, _ := env.CreateCaseHolder()
 	env.PollFeed()
 	record := agency.CaseRecord{Program: "TANF", Status: "active", BenefitAmountCents: new(initialAmountCents)}
@@ -28,7 +28,6 @@ func createTrackedCases(env *testenv.Env, caseCount int) []string {
 		INSERT INTO case_links (id, user_id, case_number, role, verified, linked_at)
 		SELECT gen_random_uuid(), ?, jsonb_array_elements_text(?::jsonb), 'self', false, now()`,
 		holder.User.ID, string(testenv.EncodeJSON(env.T, household.CaseNumbers))).Error)
-	return household.CaseNumbers
 }
 
 // createFollowedHolder returns a holder whose case the feed has caught up with.
