@@ -303,8 +303,10 @@ test('shows cases while loading, unreachable, stale and offline', async ({
   await capture('home-offline');
 });
 
-test('shows Help without signing in', async ({ app, capture }) => {
+test('shows Welcome, and Help without signing in', async ({ app, capture }) => {
   await app.open();
+  await app.expectText('welcome.tagline');
+  await capture('welcome');
   await app.tap('welcome.help');
   await app.tap('help.questions.hearing.question');
   await app.tap('help.privacy.shares.question');
