@@ -66,13 +66,13 @@ func ConnectToRedis(ctx context.Context, redisURL string) (*redis.Client, error)
 
 // DeleteRedisNamespace deletes the asynq queues of namespace.
 func DeleteRedisNamespace(ctx context.Context, client *redis.Client, namespace string) error {
-	queues := client.SScan(ctx, "asynq:queues", 0, namespace+":*", 0).Iterator()
-	for queues.Next(ctx) {
-		if err := client.SRem(ctx, "asynq:queues", queues.Val()).Err(); err != nil {
-			return err
+	queues, err := client.SMembers(ctx, "asynq:queues").Result()
+	for _, queue := range queues {
+		if strings.HasPrefix(queue, namespace+":") {
+			err = errors.Join(err, client.SRem(ctx, "asynq:queues", queue).Err())
 		}
 	}
-	if err := queues.Err(); err != nil {
+	if err != nil {
 		return err
 	}
 	keys, err := client.Keys(ctx, "asynq:{"+namespace+":*").Result()

@@ -36,7 +36,7 @@ func startBlockedWorker(t *testing.T, env *testenv.Env) {
 	block := func(context.Context) error {
 		blockedCount.Add(1)
 		<-t.Context().Done()
-		return nil
+		return t.Context().Err()
 	}
 	testJob.RegisterHandler(env.App.Outbox, func(ctx context.Context, _ string) error { return block(ctx) })
 	env.App.Outbox.RegisterPeriodicJob("test.first", time.Hour, block)
