@@ -24,7 +24,7 @@ func createHolderCredential(f accessFixture) httpapi.DeviceCredential {
 	return testenv.Decode[httpapi.DeviceCredential](f.holder.Post("/me/device-credentials", nil), http.StatusCreated)
 }
 
-var _ = addAccessRows(map[string]accessRow{
+var accountAccessRows = map[string]accessRow{
 	"changePassword":         {expectForAnyUser(204), newJSONSender(http.MethodPost, "/auth/password", testenv.JSON{"currentPassword": testenv.Password, "newPassword": "Armadillo#2"})},
 	"deleteAccount":          {expectForAnyUser(204), newJSONSender(http.MethodPost, "/me/delete", passwordBody)},
 	"addPhone":               {expectForAnyUser(201), newJSONSender(http.MethodPost, "/me/phones", testenv.JSON{"number": "5125550100", "type": "home", "password": testenv.Password})},
@@ -65,4 +65,4 @@ var _ = addAccessRows(map[string]accessRow{
 		}
 		return caller.SendJSON(http.MethodPut, "/me/email", body)
 	}},
-})
+}

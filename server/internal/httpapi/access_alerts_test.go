@@ -7,7 +7,7 @@ import (
 	"bluebonnetbenefits.org/server/internal/testenv"
 )
 
-var _ = addAccessRows(map[string]accessRow{
+var alertAccessRows = map[string]accessRow{
 	"listAlerts":           {expectForAnyUser(200), newGetSender("/alerts")},
 	"listAlertPreferences": {expectForAnyUser(200), newGetSender("/alert-preferences")},
 	"updateAlertPreference": {
@@ -24,7 +24,7 @@ var _ = addAccessRows(map[string]accessRow{
 	"markAllAlertsRead": {expectForOwner(204), func(f accessFixture, caller *testenv.Client) testenv.Response {
 		return caller.Post("/alerts/read", testenv.JSON{"throughId": createHolderAlert(f)})
 	}},
-})
+}
 
 func createHolderAlert(f accessFixture) string {
 	f.holder.CreateAlerts(alert.Draft{Type: alert.NewLetter, DedupeKey: "letter", CaseNumber: f.caseNumber})

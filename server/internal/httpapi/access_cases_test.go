@@ -8,7 +8,7 @@ import (
 	"bluebonnetbenefits.org/server/internal/testenv"
 )
 
-var _ = addAccessRows(map[string]accessRow{
+var caseAccessRows = map[string]accessRow{
 	"getHealth":        {expectForEveryone(200), newGetSender("/healthz")},
 	"getReadiness":     {expectForEveryone(200), newGetSender("/readyz")},
 	"keepSessionAlive": {expectForAnyUser(204), newJSONSender(http.MethodPost, "/auth/keepalive", nil)},
@@ -42,4 +42,4 @@ var _ = addAccessRows(map[string]accessRow{
 	"unlinkCase": {expectForAnyUser(204), func(f accessFixture, caller *testenv.Client) testenv.Response {
 		return caller.SendJSON(http.MethodDelete, "/cases/"+f.caseNumber, nil)
 	}},
-})
+}

@@ -6,14 +6,14 @@ import (
 	"bluebonnetbenefits.org/server/internal/testenv"
 )
 
-var _ = addAccessRows(map[string]accessRow{
+var letterAccessRows = map[string]accessRow{
 	"listLetters": {expectForVerifiedLink(200), func(f accessFixture, caller *testenv.Client) testenv.Response {
 		return caller.Get("/letters?caseNumber=" + f.caseNumber)
 	}},
 	"getLetter":      {expectForVerifiedLink(200), newLetterSender(http.MethodGet, "")},
 	"getLetterPdf":   {expectForVerifiedLink(200), newLetterSender(http.MethodGet, "/pdf")},
 	"markLetterRead": {expectForVerifiedLink(204), newLetterSender(http.MethodPost, "/read")},
-})
+}
 
 func newLetterSender(method, pathSuffix string) func(accessFixture, *testenv.Client) testenv.Response {
 	return func(f accessFixture, caller *testenv.Client) testenv.Response {

@@ -9,7 +9,7 @@ import (
 // A submission's status is visible to the case's people; a limited user is told nothing about it.
 var expectedForSharedSubmission = accessStatuses{anonymous: 401, limited: 404, unrelated: 404, holder: 200, representative: 200, revoked: 404}
 
-var _ = addAccessRows(map[string]accessRow{
+var submissionAccessRows = map[string]accessRow{
 	"createUpload": {expectForAnyUser(201), func(f accessFixture, caller *testenv.Client) testenv.Response {
 		return caller.PostUpload(testenv.UploadRequest{CaseNumber: f.caseNumber})
 	}},
@@ -33,7 +33,7 @@ var _ = addAccessRows(map[string]accessRow{
 		f.SetSubmissionStatus(*report.ConfirmationNo, "rejected")
 		return caller.Post("/reports/"+report.ID.String()+"/resend", testenv.JSON{"caseNumber": f.caseNumber})
 	}},
-})
+}
 
 func newUploadReader(pathSuffix string) func(accessFixture, *testenv.Client) testenv.Response {
 	return func(f accessFixture, caller *testenv.Client) testenv.Response {

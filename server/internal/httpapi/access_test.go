@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"maps"
 	"net/http"
 	"testing"
 
@@ -31,12 +30,16 @@ type accessRow struct {
 	send     func(fixture accessFixture, caller *testenv.Client) testenv.Response
 }
 
-// accessRows maps an operationId to its row. Each access_*_test.go file adds the rows of one feature.
-var accessRows = map[string]accessRow{}
-
-func addAccessRows(rows map[string]accessRow) bool {
-	maps.Copy(accessRows, rows)
-	return true
+// findAccessRow returns the row of an operationId. Each access_*_test.go file holds the rows of one feature.
+func findAccessRow(operationID string) (accessRow, bool) {
+	for _, rows := range []map[string]accessRow{
+		accountAccessRows, alertAccessRows, caseAccessRows, letterAccessRows, officeAccessRows, submissionAccessRows, taskAccessRows,
+	} {
+		if row, ok := rows[operationID]; ok {
+			return row, true
+		}
+	}
+	return accessRow{}, false
 }
 
 func expectForEveryone(status int) accessStatuses {
@@ -69,8 +72,8 @@ func TestAccess_EveryOperationHasExpectedStatusPerCaller(t *testing.T) {
 		for _, operation := range pathItem.Operations() {
 			t.Run(operation.OperationID, func(t *testing.T) {
 				t.Parallel()
-				row, ok := accessRows[operation.OperationID]
-				require.True(t, ok, "operation has no row in accessRows")
+				row, ok := findAccessRow(operation.OperationID)
+				require.True(t, ok, "operation has no accessRow")
 				assert.Equal(t, row.expected, collectAccessStatuses(t, row))
 			})
 		}

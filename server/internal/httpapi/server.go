@@ -46,7 +46,6 @@ type Services struct {
 // handlers implements StrictServerInterface, one file per resource.
 type handlers struct {
 	*Services
-	StrictServerInterface
 }
 
 // Server is the HTTP server.
