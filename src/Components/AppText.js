@@ -14,15 +14,15 @@ export const AppText = ({
   style,
   ...props
 }) => {
-  const { theme } = useTheme();
+  const { tokenStyles } = useTheme().theme;
   return (
     <Text
       allowFontScaling={false}
       role={isHeading ? 'heading' : undefined}
       style={[
         styles.text,
-        theme.typography[variant],
-        { color: theme.colors[color] },
+        tokenStyles.text[variant],
+        tokenStyles.color[color],
         isCentered && styles.centered,
         style,
       ]}

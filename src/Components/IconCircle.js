@@ -5,14 +5,12 @@ import { AppIcon } from './AppIcon';
 /** An icon, or children, on a circle. tone is primary, success, warning, error, teal, violet or secondaryText. */
 export const IconCircle = ({ icon, tone = 'primary', size = 44, children }) => {
   const { theme } = useTheme();
-  const circle = {
-    width: size,
-    height: size,
-    borderRadius: size / 2,
-    backgroundColor: theme.colors[`${tone}Tint`],
-  };
+  const tint = theme.tokenStyles.background[`${tone}Tint`];
   return (
-    <View aria-hidden style={[styles.container, circle]}>
+    <View
+      aria-hidden
+      style={[styles.container, tint, { width: size, height: size }]}
+    >
       {children ?? (
         <AppIcon name={icon} color={tone} size={Math.max(24, size * 0.48)} />
       )}
@@ -21,5 +19,9 @@ export const IconCircle = ({ icon, tone = 'primary', size = 44, children }) => {
 };
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center' },
+  container: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 999,
+  },
 });

@@ -7,7 +7,7 @@ export const Column = ({ gap, isCentered, isFlexible, style, ...props }) => {
   return (
     <View
       style={[
-        { gap: theme.spacing[gap] },
+        theme.tokenStyles.column[gap],
         isCentered && styles.centered,
         isFlexible && styles.flexible,
         style,
@@ -32,7 +32,7 @@ export const Row = ({
     <View
       style={[
         styles.row,
-        { columnGap: theme.spacing[gap], rowGap: theme.spacing.xs },
+        theme.tokenStyles.row[gap],
         wraps && styles.wrapping,
         isSpread && styles.spread,
         isTopAligned && styles.topAligned,

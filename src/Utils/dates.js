@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { i18n } from '../Locales/i18n';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const API_DATE_FORMAT = 'YYYY-MM-DD';
 const TYPED_DATE_PATTERNS = [
   /^(\d{1,2})[/.\-\s](\d{1,2})[/.\-\s](\d{4})$/,
@@ -10,9 +11,9 @@ const TYPED_DATE_PATTERNS = [
 /** Returns the phone's current date as YYYY-MM-DD. */
 export const getToday = () => moment().format(API_DATE_FORMAT);
 
-/** Returns the calendar days from today to date; negative for a past date. */
+/** Returns the calendar days from today to date; negative for a past date. Both are YYYY-MM-DD, which parses as UTC. */
 export const countDaysUntil = (date, today = getToday()) =>
-  moment.utc(date).diff(moment.utc(today), 'days');
+  (Date.parse(date) - Date.parse(today)) / DAY_MS;
 
 /** Returns month/day/year text as YYYY-MM-DD, or null if it is not a real date. */
 export const parseTypedDate = text => {

@@ -11,6 +11,9 @@ import {
 } from '../States/QueryStatus';
 import { useRefreshControl } from './useRefreshControl';
 
+// FlashList measures after each batch. The default of 2 takes several layout passes to fill a screen.
+const FIRST_BATCH = { initialDrawBatchSize: 8 };
+
 const getItemId = item => item.id;
 
 /**
@@ -58,6 +61,7 @@ export const PagedList = ({
     <FlashList
       data={items}
       keyExtractor={getItemId}
+      overrideProps={FIRST_BATCH}
       renderItem={itemInfo => (
         <View style={styles.item}>{renderItem(itemInfo)}</View>
       )}
