@@ -6,9 +6,16 @@ import (
 	"log/slog"
 	"slices"
 
+	"golang.org/x/sync/errgroup"
+
 	"bluebonnetbenefits.org/server/internal/agency"
 	"bluebonnetbenefits.org/server/internal/apperror"
 	"bluebonnetbenefits.org/server/internal/outbox"
+)
+
+const (
+	maxConcurrentCaseBatches = 4
+	caseBatchSize            = agency.MaxLookupSize / maxConcurrentCaseBatches
 )
 
 // These jobs retry, with backoff, what the feed could not store.
@@ -26,8 +33,16 @@ func (f *Follower) registerRetryJobs() {
 	})
 }
 
+// refreshCases stores batches concurrently, because one transaction uses only one PostgreSQL process.
 func (f *Follower) refreshCases(ctx context.Context, caseNumbers []string) error {
-	return syncInBatches(ctx, caseNumbers, agency.MaxLookupSize, f.Cases.RefreshCases, f.Cases.ScheduleRefresh)
+	var group errgroup.Group
+	group.SetLimit(maxConcurrentCaseBatches)
+	for batch := range slices.Chunk(caseNumbers, caseBatchSize) {
+		group.Go(func() error {
+			return syncInBatches(ctx, batch, caseBatchSize, f.Cases.RefreshCases, f.Cases.ScheduleRefresh)
+		})
+	}
+	return group.Wait()
 }
 
 func (f *Follower) syncSubmissions(ctx context.Context, submissionIDs []string) error {

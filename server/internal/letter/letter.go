@@ -106,7 +106,7 @@ func (s *Service) MarkRead(ctx context.Context, principal session.Principal, let
 func (s *Service) selectVisibleLetters(ctx context.Context, principal session.Principal) *gorm.DB {
 	db := s.DB.WithContext(ctx)
 	return db.Table("letters").
-		Select("letters.*, program, EXISTS (SELECT FROM letter_reads WHERE letter_id = letters.id AND user_id = ?) AS is_read", principal.UserID).
+		Select("letters.*, program, letters.id IN (SELECT letter_id FROM letter_reads WHERE user_id = ?) AS is_read", principal.UserID).
 		Joins("JOIN cases USING (case_number)").
 		Where("case_number IN (?)", cases.SelectVerifiedCaseNumbers(db, principal.UserID))
 }
