@@ -111,10 +111,10 @@ func TestJSONBody_KeepsItsLimitWhenChunked(t *testing.T) {
 	assert.Equal(t, 413, readStatus(t, connection))
 }
 
-func TestMemoryBudget_IsUnavailableBeyondSixFullUploads(t *testing.T) {
+func TestMemoryBudget_IsUnavailableBeyondFourFullUploads(t *testing.T) {
 	t.Parallel()
 	budget := upload.NewMemoryBudget(clockwork.NewFakeClock())
-	for range 6 {
+	for range 4 {
 		_, err := budget.ReserveBytes(uuid.New(), upload.MaxBodyBytes)
 		require.NoError(t, err)
 	}

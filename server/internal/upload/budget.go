@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	maxBytesInProgress = 6 * MaxBodyBytes
+	maxBytesInProgress = 4 * MaxBodyBytes
 	// maxUserBytesInProgress keeps one account's slow connections from using the whole budget.
 	maxUserBytesInProgress = 2 * MaxBodyBytes
 	busyRetryDelay         = 5 * time.Second
