@@ -5,32 +5,8 @@ import {
   submitClaim,
   submitLink,
 } from './support/cases';
-import { buildSnapCase, expect, getDate, test } from './support/test';
-
-// The fixed households without their fixed ids, which parallel tests could not share.
-const copyCases = household =>
-  household.cases.map(record => ({
-    ...record,
-    caseNumber: undefined,
-    members: undefined,
-    letters: record.letters?.map(letter => ({
-      ...letter,
-      id: crypto.randomUUID(),
-    })),
-    webUploads: record.webUploads?.map(upload => ({
-      ...upload,
-      id: crypto.randomUUID(),
-    })),
-  }));
-
-const createRepresentedHousehold = (backend, representative) =>
-  backend.createHousehold({
-    holder: { ...HOUSEHOLDS.ernesto.holder, personId: crypto.randomUUID() },
-    representative,
-    cases: [
-      { program: 'MEDICAID', status: 'active', certEndDate: getDate(233) },
-    ],
-  });
+import { copyCases, createRepresentedHousehold } from './support/households';
+import { buildSnapCase, expect, test } from './support/test';
 
 test('shows a household with several cases', async ({
   app,
@@ -110,100 +86,6 @@ test('shows overdue, denied and closed cases', async ({
     await capture(`case-${state}`);
     await app.goBack();
   }
-});
-
-test('Home shows each of several amounts', async ({
-  app,
-  backend,
-  capture,
-}) => {
-  await app.signIn(
-    await backend.createHolderAccount(copyCases(HOUSEHOLDS.rosa)),
-  );
-  await expect(app.getText('$808')).toBeVisible();
-  await expect(app.getText('$388')).toBeVisible();
-  await app.expectText('tasks.state.sent');
-  await capture('home-several-amounts');
-  await app.getButton('programs.long.TANF').click();
-  await app.expectText('renewal.submittedTitle');
-  await capture('case-renewal-submitted');
-});
-
-test('Home shows health coverage without an amount', async ({
-  app,
-  backend,
-  capture,
-}) => {
-  await app.signIn(
-    await backend.createHolderAccount([
-      {
-        program: 'MEDICAID',
-        status: 'active',
-        benefitAmountCents: 0,
-        certEndDate: getDate(200),
-      },
-    ]),
-  );
-  await app.expectText('home.covered');
-  await app.expectText('tasks.noneTitle');
-  await expect(app.getText('$')).toHaveCount(0);
-  await capture('home-health-only');
-});
-
-test('Home shows a pending application', async ({ app, backend, capture }) => {
-  await app.signIn(
-    await backend.createHolderAccount([{ program: 'SNAP', status: 'pending' }]),
-  );
-  await app.expectText('home.headline.pending');
-  await app.expectText('tasks.noneTitle');
-  await capture('home-pending');
-});
-
-test('Home names the holder of a represented case, until the representative is revoked', async ({
-  app,
-  backend,
-  capture,
-}) => {
-  const [account, household] = await Promise.all([
-    backend.createLimitedAccount(),
-    createRepresentedHousehold(backend),
-  ]);
-  const [caseNumber] = household.caseNumbers;
-  await backend.upgradeAccount(
-    account.token,
-    household.representative,
-    caseNumber,
-  );
-  await app.signIn(account);
-  await expect(app.getText('Medicaid · Ernesto P.')).toBeVisible();
-  await app.expectText('tasks.noneTitle');
-  await capture('home-represented-only');
-  await backend.callStandin('PATCH', `/dev/cases/${caseNumber}`, {
-    representativeAuthorized: false,
-  });
-  await app.expectText('home.unverifiedTitle');
-  await capture('home-unverified');
-  await app.tap('home.unverifiedAction');
-  await openCase(app, caseNumber);
-  await expect(app.getText('H1003')).toBeVisible();
-  await capture('case-unverified');
-});
-
-test('Home offers Link a case to a full account without cases', async ({
-  app,
-  backend,
-  capture,
-}) => {
-  const account = await backend.createHolderAccount();
-  await backend.callApi(
-    'DELETE',
-    `/cases/${account.caseNumber}`,
-    undefined,
-    account.token,
-  );
-  await app.signIn(account);
-  await app.expectText('cases.emptyTitle');
-  await capture('home-no-cases');
 });
 
 test('shows the path from a limited account to full access', async ({

@@ -13,6 +13,8 @@ import { useRefreshControl } from './useRefreshControl';
 
 // FlashList measures after each batch. The default of 2 takes several layout passes to fill a screen.
 const FIRST_BATCH = { initialDrawBatchSize: 8 };
+// About one card beyond the viewport; more delays the first frame.
+const DRAW_DISTANCE = 120;
 
 const getItemId = item => item.id;
 
@@ -62,6 +64,7 @@ export const PagedList = ({
       data={items}
       keyExtractor={getItemId}
       overrideProps={FIRST_BATCH}
+      drawDistance={DRAW_DISTANCE}
       renderItem={itemInfo => (
         <View style={styles.item}>{renderItem(itemInfo)}</View>
       )}
