@@ -213,3 +213,13 @@ func TestReplaceOffices_KeepsDirectoryWhenInsertFails(t *testing.T) {
 	require.Error(t, err)
 	assert.Equal(t, 300, env.CountRows("offices", "true"))
 }
+
+func BenchmarkSearchOffices_10000Offices(b *testing.B) {
+	env := testenv.New(b)
+	replaceOffices(env, generateOffices(10_000, office.Position{Lat: 26, Lng: -106}, office.Position{Lat: 36, Lng: -94}))
+	searchOffices(env, "zip=78702")
+	for b.Loop() {
+		_, err := env.App.Offices.SearchOffices(b.Context(), office.SearchRequest{ZIP: "78702"})
+		require.NoError(b, err)
+	}
+}
