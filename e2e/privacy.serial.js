@@ -10,7 +10,7 @@ const PRIVATE_VALUE_PATTERNS = {
   phone: /\b1?512\d{7}\b/,
   caseNumber: /(?<![\w.-])5\d{8}(?![\w-])/,
   code: /(?<![\w.:-])\d{6}(?![\w-])/,
-  ssnLast4: /ssn|"\d{4}"/i,
+  ssnLast4: /ssn|"\d{4}"/,
   dateOfBirth: /\b19\d\d-\d\d-\d\d\b/,
   coordinate: /-9\d\.\d{2}/,
 };
