@@ -8,6 +8,7 @@ import {
   openPaperless,
   sendLetter,
 } from './support/notices';
+import { holdRequests } from './support/requests';
 import { buildSnapCase, expect, getDate, test } from './support/test';
 
 const REQUEST_TITLE = 'Request for information';
@@ -49,17 +50,6 @@ const editResponses = (page, path, editJson) =>
     });
     await route.fulfill({ json: editJson(await response.json()) });
   });
-
-/** Leaves each request to the API path unanswered until the returned function fails them. */
-const holdRequests = async (page, path) => {
-  let failRequests;
-  const failure = new Promise(resolve => (failRequests = resolve));
-  await page.route(`**/api${path}`, async route => {
-    await failure;
-    await route.fulfill({ status: 500, json: { code: 'unexpected' } });
-  });
-  return failRequests;
-};
 
 const captureLoadingAndError = async ({ app, capture }, name, failRequests) => {
   await expect(app.page.getByRole('progressbar')).toBeVisible();

@@ -7,6 +7,7 @@ import {
   refuseNextReport,
   reviewAndSubmit,
 } from './support/reports';
+import { holdRequests } from './support/requests';
 import { buildSnapCase, expect, test } from './support/test';
 
 test('shows the steps of a job change', async ({ app, backend, capture }) => {
@@ -84,15 +85,13 @@ test('shows the list of reports', async ({ app, backend, capture, page }) => {
   const account = await backend.createHolderAccount();
   await app.signIn(account);
   await app.openTile('report');
-  const pendingRoute = new Promise(resolve =>
-    page.route('**/api/reports', resolve, { times: 1 }),
-  );
+  const failRequests = await holdRequests(page, '/reports');
   await app.tap('reports.title');
-  const route = await pendingRoute;
   await capture('reports-loading');
-  await route.fulfill({ status: 500, json: { code: 'internal' } });
+  failRequests();
   await app.expectText('states.errorTitle');
   await capture('reports-error');
+  await page.unroute('**/api/reports');
   await app.tap('common.retry');
   await app.expectText('reports.emptyTitle');
   await capture('reports-empty');

@@ -55,10 +55,16 @@ export const reviewAndSubmit = async app => {
 };
 
 /** Makes the server's answer to the next report a refusal with fields. */
-export const refuseNextReport = (page, fields) =>
-  page.route(
-    '**/api/reports',
-    route =>
-      route.fulfill({ status: 422, json: { code: 'invalid_fields', fields } }),
-    { times: 1 },
-  );
+export const refuseNextReport = (page, fields) => {
+  let hasRefused = false;
+  return page.route('**/api/reports', route => {
+    if (hasRefused || route.request().method() !== 'POST') {
+      return route.fallback();
+    }
+    hasRefused = true;
+    return route.fulfill({
+      status: 422,
+      json: { code: 'invalid_fields', fields },
+    });
+  });
+};
