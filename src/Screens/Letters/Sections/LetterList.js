@@ -15,6 +15,8 @@ export const LetterList = () => {
   const query = useLettersQuery();
   const cases = useCasesQuery().data?.items;
   const needsCase = cases?.every(item => !item.verified);
+  const openLetter = ({ id }) =>
+    navigation.navigate(ROUTES.Letter, { letterId: id });
   return (
     <PagedList
       query={query}
@@ -41,6 +43,7 @@ export const LetterList = () => {
           linkedCase={cases?.find(
             item => item.caseNumber === letter.caseNumber,
           )}
+          onOpen={openLetter}
         />
       )}
     />
