@@ -27,6 +27,10 @@ export const getSessionHeaders = () => {
   return { Authorization: `Bearer ${token}` };
 };
 
+/** A carrier whose prepaid data has run out responds 200 with its own page. */
+export const isCaptivePortalResponse = (contentType = '') =>
+  contentType.startsWith('text/html');
+
 client.interceptors.request.use(config => {
   if (!config.isPublic) {
     config.headers.set(getSessionHeaders());
@@ -36,8 +40,7 @@ client.interceptors.request.use(config => {
 
 client.interceptors.response.use(
   response => {
-    // A carrier that has run out of prepaid data answers 200 with its own page.
-    if (String(response.headers['content-type']).startsWith('text/html')) {
+    if (isCaptivePortalResponse(response.headers['content-type'])) {
       throw new ApiError();
     }
     return response;

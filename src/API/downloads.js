@@ -1,5 +1,5 @@
 import { ApiError } from './ApiError';
-import { client, getSessionHeaders } from './client';
+import { client, getSessionHeaders, isCaptivePortalResponse } from './client';
 
 const OK = 200;
 
@@ -22,8 +22,10 @@ export const downloadFile = async (files, path, fileName) => {
     .catch(() => {
       throw new ApiError();
     });
-  // A carrier that has run out of prepaid data answers 200 with its own page.
-  if (response.status === OK && !response.contentType.startsWith('text/html')) {
+  if (
+    response.status === OK &&
+    !isCaptivePortalResponse(response.contentType)
+  ) {
     return response.uri;
   }
   try {

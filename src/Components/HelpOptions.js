@@ -33,6 +33,12 @@ export const FindOfficeRow = () => {
   );
 };
 
+export const HelpLineCard = () => (
+  <RowCard>
+    <HelpLineRow />
+  </RowCard>
+);
+
 /** The two ways to reach a person, for any state that the app cannot resolve. */
 export const HelpOptions = () => (
   <RowCard>

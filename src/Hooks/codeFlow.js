@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import * as v from 'valibot';
+import { MINUTE_MS } from '../Utils/durations';
 import { codeSchema } from '../Utils/inputSchemas';
 import { useValidatedForm } from './forms';
 
-const CODE_LIFETIME_MS = 10 * 60_000;
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
 /**
  * The state of a CodeFlowScreen: a details form that sends a code, then a form that confirms it.

@@ -24,6 +24,8 @@ export const useDeviceUnlockStatus = () => {
   }).data;
 };
 
+export const isUnlockCanceled = error => error?.code === 'unlock_canceled';
+
 /** Runs an operation that may change the enrollment. A prompt that the user canceled is not an `error`. */
 export const useEnrollmentMutation = mutationFn => {
   const queryClient = useQueryClient();
@@ -34,7 +36,7 @@ export const useEnrollmentMutation = mutationFn => {
   });
   return {
     ...mutation,
-    error: mutation.error?.code === 'unlock_canceled' ? null : mutation.error,
+    error: isUnlockCanceled(mutation.error) ? null : mutation.error,
   };
 };
 

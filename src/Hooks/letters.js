@@ -8,7 +8,19 @@ import {
 } from '../Controllers/Notices/queryKeys';
 import { applyLetterMarks } from '../Controllers/Notices/readMarks';
 import { useDownload } from './downloads';
+import { usePagedQuery } from './queries';
 import { useMarkedPagedQuery, useTrimOnUnmount } from './readMarks';
+import { useHasFullAccess } from './user';
+
+/** Keeps the list of letters in the offline cache, even if Letters is never opened. It causes no render. */
+export const useLettersPrefetch = () => {
+  usePagedQuery({
+    queryKey: LETTERS_QUERY_KEY,
+    request: listLetters,
+    enabled: useHasFullAccess(),
+    notifyOnChangeProps: [],
+  });
+};
 
 export const useLettersQuery = () => {
   useTrimOnUnmount(LETTERS_QUERY_KEY);

@@ -4,21 +4,21 @@ import { initReactI18next } from 'react-i18next';
 import { preventLineBreaks } from '../Utils/formatting';
 import { LANGUAGES, RESOURCE_FILES } from './resources';
 
-const keepHelpLinesWhole = {
+const preventHelpLineBreaks = {
   type: 'postProcessor',
-  name: 'keepHelpLinesWhole',
+  name: 'preventHelpLineBreaks',
   process: text => text.replace(/\b[27]-1-1\b/g, preventLineBreaks),
 };
 
 export const i18n = createInstance()
   .use(initReactI18next)
-  .use(keepHelpLinesWhole);
+  .use(preventHelpLineBreaks);
 
 i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
-  postProcess: keepHelpLinesWhole.name,
+  postProcess: preventHelpLineBreaks.name,
   resources: {},
   interpolation: { escapeValue: false },
 });

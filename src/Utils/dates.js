@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { i18n } from '../Locales/i18n';
+import { DAY_MS } from './durations';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const API_DATE_FORMAT = 'YYYY-MM-DD';
 const TYPED_DATE_PATTERNS = [
   /^(\d{1,2})[/.\-\s](\d{1,2})[/.\-\s](\d{4})$/,
@@ -10,6 +10,10 @@ const TYPED_DATE_PATTERNS = [
 
 /** Returns the phone's current date as YYYY-MM-DD. */
 export const getToday = () => moment().format(API_DATE_FORMAT);
+
+export const isToday = value => moment().isSame(value, 'day');
+
+export const isCurrentYear = value => moment(value).year() === moment().year();
 
 /** Returns the calendar days from today to date; negative for a past date. Both are YYYY-MM-DD, which parses as UTC. */
 export const countDaysUntil = (date, today = getToday()) =>
@@ -34,7 +38,7 @@ export const insertDateSlashes = text =>
     .replace(/^(\d{2})(\d{1,6})$/, '$1/$2')
     .replace(/^(\d{2}\/\d{2})(\d{1,4})$/, '$1/$2');
 
-/** Formats a YYYY-MM-DD date, or an RFC 3339 time in the phone's zone, with a `dateFormats` key. */
+/** Formats a YYYY-MM-DD date, or a time in the phone's zone, with a `dateFormats` key. */
 export const formatDate = (value, format = 'medium') =>
   moment(value)
     .locale(i18n.language)
@@ -42,10 +46,7 @@ export const formatDate = (value, format = 'medium') =>
 
 /** Formats a month and day, with the year when it is not the current one. */
 export const formatShortDate = value =>
-  formatDate(
-    value,
-    moment(value).isSame(moment(), 'year') ? 'short' : 'medium',
-  );
+  formatDate(value, isCurrentYear(value) ? 'short' : 'medium');
 
 /** Returns "today", "tomorrow", "in 8 days" or "3 days ago". */
 export const formatRelativeDays = date => {

@@ -8,12 +8,13 @@ export const preventLineBreaks = text =>
 export const formatCaseNumber = caseNumber =>
   preventLineBreaks(caseNumber.replace(/^(\d{3})(\d{3})(\d{3})$/, '$1 $2 $3'));
 
-export const formatPhone = phone =>
-  preventLineBreaks(
-    phone
-      .replace(/^(\d)(1)(1)$/, '$1-$2-$3')
-      .replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3'),
-  );
+/** Formats phone for a text input, where formatPhone's invisible characters would each need a Backspace. */
+export const formatTypedPhone = phone =>
+  phone
+    .replace(/^(\d)(1)(1)$/, '$1-$2-$3')
+    .replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
+
+export const formatPhone = phone => preventLineBreaks(formatTypedPhone(phone));
 
 /** Formats cents as dollars, omitting ".00". */
 export const formatMoney = amountCents =>

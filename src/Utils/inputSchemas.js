@@ -9,8 +9,7 @@ const MAX_PASSWORD_LENGTH = 64;
 const PHONE_PATTERN = /^(?:\+?1)?([2-9]\d{2}[2-9]\d{6})$/;
 
 /** Removes the spaces, dashes, dots, parentheses and invisible marks that people type or paste between digits. */
-export const removeSeparators = text =>
-  text.replace(/[\s\p{Pd}\p{Cf}.()]/gu, '');
+const removeSeparators = text => text.replace(/[\s\p{Pd}\p{Cf}.()]/gu, '');
 
 export const requiredTextSchema = v.pipe(
   v.string('required'),
@@ -37,6 +36,13 @@ export const caseNumberSchema = v.pipe(
   digitsSchema,
   v.check(digits => !/^(\d{10}|T\d+)$/i.test(digits), 'not_edg_number'),
   v.regex(/^\d{9}$/, 'invalid_case_number'),
+);
+
+/** Accepts a ZIP or a ZIP+4, and outputs its first five digits. */
+export const zipSchema = v.pipe(
+  digitsSchema,
+  v.regex(/^\d{5}(\d{4})?$/, 'invalid_zip'),
+  v.transform(digits => digits.slice(0, 5)),
 );
 
 export const ssnLast4Schema = v.pipe(

@@ -3,14 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentTime } from '../../Hooks/useCurrentTime';
-import { formatCountdown } from '../../Utils/countdown';
+import { formatCountdown, SECOND_MS } from '../../Utils/durations';
 import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
 import { ErrorNotice } from '../ErrorNotice';
 import { showToast } from '../Toasts';
 
 const RESEND_DELAY_MS = 30_000;
-const SECOND_MS = 1000;
 
 /** Offers a new code after a countdown. At the hourly limit it says when more are allowed. */
 export const ResendCode = ({ sentAt, onResend }) => {

@@ -9,14 +9,12 @@ import {
 } from '../../Hooks/session';
 import { useAnnouncement } from '../../Hooks/useAnnouncement';
 import { useCurrentTime } from '../../Hooks/useCurrentTime';
-import { formatCountdown } from '../../Utils/countdown';
+import { formatCountdown, SECOND_MS } from '../../Utils/durations';
 import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
 import { BluebonnetMark } from '../BluebonnetMark';
 import { Sheet } from '../Sheet';
 import { SheetOverlayProvider } from './SheetOverlayProvider';
-
-const SECOND_MS = 1000;
 
 const IdleWarning = ({ timeoutAt, onContinue }) => {
   const { t } = useTranslation();

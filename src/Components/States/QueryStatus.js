@@ -2,13 +2,12 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { useIsConnected } from '../../Hooks/queries';
 import { useCurrentTime } from '../../Hooks/useCurrentTime';
-import { formatDate } from '../../Utils/dates';
+import { formatDate, isToday } from '../../Utils/dates';
+import { MINUTE_MS } from '../../Utils/durations';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
-
-const MINUTE_MS = 60_000;
 
 const getResponse = query => query.firstPage ?? query.data;
 
@@ -65,7 +64,7 @@ export const LastUpdated = ({ query }) => {
   let text = t('states.updatedAt', {
     when: formatDate(
       updatedAt,
-      updatedAt.isSame(now, 'day') ? 'todayAtTime' : 'dateAtTime',
+      isToday(updatedAt) ? 'todayAtTime' : 'dateAtTime',
     ),
   });
   if (minuteCount < 1) {

@@ -27,7 +27,7 @@ export const openEventSocket = ({ url, token, onEvent }) => {
     }
   };
 
-  const reconnectLater = () => {
+  const scheduleReconnect = () => {
     disconnect();
     timer = setTimeout(connect, getReconnectDelayMs(failureCount++));
   };
@@ -49,7 +49,7 @@ export const openEventSocket = ({ url, token, onEvent }) => {
     } else if (code === CLOSE_CODE_REPLACED) {
       disconnect();
     } else {
-      reconnectLater();
+      scheduleReconnect();
     }
   };
 
@@ -58,7 +58,7 @@ export const openEventSocket = ({ url, token, onEvent }) => {
     socket.onopen = () => socket.send(JSON.stringify({ token }));
     socket.onmessage = handleMessage;
     socket.onclose = handleClose;
-    timer = setTimeout(reconnectLater, READY_TIMEOUT_MS);
+    timer = setTimeout(scheduleReconnect, READY_TIMEOUT_MS);
   };
 
   // A socket that outlived a suspension or a network change may be half-open, so it is always replaced.

@@ -1,3 +1,5 @@
+import { createSerialRunner } from '../../Utils/serialRunner';
+
 /**
  * One item of an account's storage, mirrored in memory. Writes run in order, and none runs before a
  * successful read, so a failed read never overwrites what is stored.
@@ -9,17 +11,11 @@
 export const createPersistentValue = ({ storage, name, restore }) => {
   const listeners = new Set();
   let value;
-  let lastOperation = Promise.resolve();
+  const runSerially = createSerialRunner();
 
   const setValue = nextValue => {
     value = nextValue;
     listeners.forEach(listener => listener());
-  };
-
-  const runInOrder = operation => {
-    const result = lastOperation.then(operation);
-    lastOperation = Promise.allSettled([result]);
-    return result;
   };
 
   const readOnce = async () => {
@@ -28,7 +24,7 @@ export const createPersistentValue = ({ storage, name, restore }) => {
     }
   };
 
-  const load = () => runInOrder(readOnce);
+  const load = () => runSerially(readOnce);
 
   return {
     load,
@@ -43,7 +39,7 @@ export const createPersistentValue = ({ storage, name, restore }) => {
 
     /** Stores the result of update, then applies it. If the write fails, nothing changes. update must be pure. */
     commit: update =>
-      runInOrder(async () => {
+      runSerially(async () => {
         await readOnce();
         await storage.setItem(name, update(value));
         setValue(update(value));
@@ -56,7 +52,7 @@ export const createPersistentValue = ({ storage, name, restore }) => {
           await load();
         }
         setValue(update(value));
-        await runInOrder(() => storage.setItem(name, value));
+        await runSerially(() => storage.setItem(name, value));
         return true;
       } catch {
         return false;

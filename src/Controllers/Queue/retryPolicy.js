@@ -1,7 +1,9 @@
+import { MINUTE_MS } from '../../Utils/durations';
+
 const FIRST_BACKOFF_MS = 5000;
-const MAX_BACKOFF_MS = 5 * 60_000;
-const FIRST_STALL_TIMEOUT_MS = 60_000;
-const MAX_STALL_TIMEOUT_MS = 5 * 60_000;
+const MAX_BACKOFF_MS = 5 * MINUTE_MS;
+const FIRST_STALL_TIMEOUT_MS = MINUTE_MS;
+const MAX_STALL_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Returns the delay after the given number of failures, with jitter so that phones do not retry together. */
 const getBackoffMs = failureCount =>

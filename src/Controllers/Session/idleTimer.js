@@ -1,4 +1,5 @@
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../../Utils/durations';
+
 const IDLE_TIMEOUT_MS = 15 * MINUTE_MS;
 const IDLE_WARNING_MS = 13 * MINUTE_MS;
 const KEEP_ALIVE_INTERVAL_MS = MINUTE_MS;

@@ -1,6 +1,5 @@
+import { MINUTE_MS } from '../../Utils/durations';
 import { startIdleTimer } from './idleTimer';
-
-const MINUTE_MS = 60_000;
 
 let callbacks;
 let timer;

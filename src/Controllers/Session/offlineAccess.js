@@ -1,4 +1,6 @@
-const OFFLINE_ACCESS_MS = 30 * 24 * 60 * 60_000;
+import { DAY_MS } from '../../Utils/durations';
+
+const OFFLINE_ACCESS_MS = 30 * DAY_MS;
 
 /** Whether a credential that the server last accepted at acceptedAt may still sign in offline. */
 export const isValidOffline = acceptedAt =>

@@ -1,6 +1,8 @@
 import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { MINUTE_MS } from '../../Utils/durations';
+import { createSerialRunner } from '../../Utils/serialRunner';
 import { isValidOffline, normalizeUsername } from './offlineAccess';
 import { SessionError } from './SessionError';
 
@@ -8,7 +10,7 @@ import { SessionError } from './SessionError';
 const ITERATION_COUNT = 5000;
 const SALT_BYTES = 16;
 const MAX_FAILURE_COUNT = 5;
-const LOCKOUT_MS = 15 * 60_000;
+const LOCKOUT_MS = 15 * MINUTE_MS;
 
 const getKeyName = username =>
   `verifier.${bytesToHex(sha256(utf8ToBytes(normalizeUsername(username))))}`;
@@ -75,12 +77,9 @@ export const createPasswordVerifiers = secureStorage => {
   };
 
   // Operations run in call order, so that a sign-out also removes a verifier that is still being hashed.
-  let lastOperation = Promise.resolve();
-  const serializeCalls = operation => argument => {
-    const result = lastOperation.then(() => operation(argument));
-    lastOperation = Promise.allSettled([result]);
-    return result;
-  };
+  const runSerially = createSerialRunner();
+  const serializeCalls = operation => argument =>
+    runSerially(() => operation(argument));
 
   return {
     saveVerifier: serializeCalls(saveVerifier),

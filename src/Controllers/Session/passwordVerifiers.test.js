@@ -1,7 +1,7 @@
 import { createFakeDevice, createMemoryStore } from '../../../dev/fakes';
+import { MINUTE_MS } from '../../Utils/durations';
 import { createPasswordVerifiers } from './passwordVerifiers';
 
-const MINUTE_MS = 60_000;
 const CREDENTIALS = { username: 'Marisol', password: `${'é'.repeat(62)}1!` };
 const WRONG_CREDENTIALS = { ...CREDENTIALS, password: `${'é'.repeat(62)}1?` };
 

@@ -7,8 +7,8 @@ export const OFFLINE_FALLBACK_DELAY_MS = 4000;
 const isServerUnavailable = error => error.isUnreachable || error.status >= 500;
 const isRefusal = error => error.code === 'wrong_credentials';
 
-/** Resolves to whether the server answers request within OFFLINE_FALLBACK_DELAY_MS. */
-const waitForAnswer = request =>
+/** Resolves to whether the server responds to request within OFFLINE_FALLBACK_DELAY_MS. */
+const waitForResponse = request =>
   new Promise(resolve => {
     const timerId = setTimeout(() => resolve(false), OFFLINE_FALLBACK_DELAY_MS);
     request
@@ -16,9 +16,9 @@ const waitForAnswer = request =>
         () => true,
         error => !isServerUnavailable(error),
       )
-      .then(isAnswered => {
+      .then(hasResponse => {
         clearTimeout(timerId);
-        resolve(isAnswered);
+        resolve(hasResponse);
       });
   });
 
@@ -55,7 +55,7 @@ export const createSignIn = ({ lifecycle, removeCredentials }) => {
   const signIn = async method => {
     const request = method.requestSession();
     let offlineError = null;
-    if (!(await waitForAnswer(request))) {
+    if (!(await waitForResponse(request))) {
       try {
         await signInOffline(method);
         return;

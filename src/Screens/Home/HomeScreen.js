@@ -2,9 +2,7 @@ import { makeStyles, useTheme } from '@rneui/themed';
 import { useQueryClient } from '@tanstack/react-query';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ContactPrompt } from '../../Components/ContactPrompt';
 import { Column } from '../../Components/Layout';
-import { QueueBanner } from '../../Components/QueueBanner';
 import { useRefreshControl } from '../../Components/Screen/useRefreshControl';
 import {
   ConnectionBanner,
@@ -12,8 +10,11 @@ import {
 } from '../../Components/States/QueryStatus';
 import { TaskSection } from '../../Components/Tasks/TaskSection';
 import { useCasesQuery } from '../../Hooks/cases';
+import { useLettersPrefetch } from '../../Hooks/letters';
 import { useTasksQuery } from '../../Hooks/tasks';
 import { HEADER_OVERLAP, HomeHeader } from './Sections/HomeHeader';
+import { QueueBanner } from './Sections/QueueBanner';
+import { SetupPrompt } from './Sections/SetupPrompt';
 import { SummaryCard } from './Sections/SummaryCard';
 import { TileGrid } from './Sections/TileGrid';
 
@@ -25,6 +26,7 @@ export const HomeScreen = () => {
   const casesQuery = useCasesQuery();
   // Starts the request now, in parallel with the cases, rather than when the To do list mounts.
   useTasksQuery();
+  useLettersPrefetch();
   const hasVerifiedCase = casesQuery.data?.items.some(
     linkedCase => linkedCase.verified,
   );
@@ -44,7 +46,7 @@ export const HomeScreen = () => {
           {casesQuery.data && <ConnectionBanner query={casesQuery} />}
           <QueueBanner />
           {hasVerifiedCase && <TaskSection />}
-          <ContactPrompt />
+          <SetupPrompt />
           <TileGrid />
           {casesQuery.data && <LastUpdated query={casesQuery} />}
         </Column>

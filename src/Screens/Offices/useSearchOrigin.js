@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 import { useDevice } from '../../Context/DeviceContext';
-import { zipSchema } from '../../Utils/zipSchema';
+import { zipSchema } from '../../Utils/inputSchemas';
 import { requestRoundedPosition } from './geography';
 
 /** Holds where the user searches from: a typed ZIP or the phone's position, whichever they gave last. */

@@ -1,5 +1,5 @@
 import { i18n } from '../../Locales/i18n';
-import { formatDate } from '../../Utils/dates';
+import { formatDate, isCurrentYear } from '../../Utils/dates';
 import {
   getErrorMessage,
   getFieldErrorMessage,
@@ -8,12 +8,7 @@ import {
 /** @typedef {import('../../Utils/submissions').Submission} Submission */
 
 const formatTime = time =>
-  formatDate(
-    time,
-    new Date(time).getFullYear() === new Date().getFullYear()
-      ? 'dateAtTime'
-      : 'medium',
-  );
+  formatDate(time, isCurrentYear(time) ? 'dateAtTime' : 'medium');
 
 const buildStep = (title, time, pendingDetail) => ({
   title,
@@ -77,3 +72,6 @@ export const getFailureMessage = error => {
     ...new Set(Object.values(error.fields).map(getFieldErrorMessage)),
   ].join(' ');
 };
+
+export const isAwaitingAgency = status =>
+  status === 'sent' || status === 'submitted';

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { sendPasswordResetCode } from '../../API/auth';
 import { AppText } from '../../Components/AppText';
-import { RowCard } from '../../Components/Card';
 import { CodeFlowScreen } from '../../Components/Code/CodeFlowScreen';
 import { NewPasswordField } from '../../Components/Form/PasswordField';
 import {
   DateOfBirthField,
   UsernameField,
 } from '../../Components/Form/TypedFields';
-import { HelpLineRow } from '../../Components/HelpOptions';
+import { HelpLineCard } from '../../Components/HelpOptions';
 import { Notice } from '../../Components/Notice';
 import { useSessionController } from '../../Context/SessionContext';
 import { useCodeFlow } from '../../Hooks/codeFlow';
@@ -100,9 +99,7 @@ export const ForgotPasswordScreen = ({ navigation, route }) => {
       <AppText>{t('forgotPassword.introduction')}</AppText>
       <UsernameField />
       <ChannelField emailDescription={t('forgotPassword.emailCondition')} />
-      <RowCard>
-        <HelpLineRow />
-      </RowCard>
+      <HelpLineCard />
     </CodeFlowScreen>
   );
 };

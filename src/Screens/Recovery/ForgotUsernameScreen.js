@@ -5,9 +5,8 @@ import * as v from 'valibot';
 import { recoverUsername } from '../../API/auth';
 import { AppButton } from '../../Components/AppButton';
 import { AppText } from '../../Components/AppText';
-import { RowCard } from '../../Components/Card';
 import { EmailField, PhoneField } from '../../Components/Form/TypedFields';
-import { HelpLineRow } from '../../Components/HelpOptions';
+import { HelpLineCard } from '../../Components/HelpOptions';
 import { FormScreen } from '../../Components/Screen/FormScreen';
 import { Screen } from '../../Components/Screen/Screen';
 import { EmptyState } from '../../Components/States/EmptyState';
@@ -42,9 +41,7 @@ const Confirmation = ({ onDone, onRetry }) => {
           onPress={onRetry}
         />
       </EmptyState>
-      <RowCard>
-        <HelpLineRow />
-      </RowCard>
+      <HelpLineCard />
     </Screen>
   );
 };

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { formatMoney } from '../../Utils/formatting';
+import { formatMoney, formatTypedPhone } from '../../Utils/formatting';
 
 // A form's fields have the names of the payload's, so that the server's field errors find them.
 // They hold text as typed: `amountCents` holds dollars until the schema converts it.
@@ -43,7 +43,7 @@ const formatTypedAddress = address => ({
 });
 
 const PAYLOAD_FORMATTERS = {
-  number: number => number.replace(/^\+1(\d{3})(\d{3})/, '($1) $2-'),
+  number: formatTypedPhone,
   home: formatTypedAddress,
   mailing: formatTypedAddress,
   dateOfBirth: formatTypedDate,

@@ -1,13 +1,13 @@
 import moment from 'moment';
 import * as v from 'valibot';
 import {
-  PHONE_TYPES,
   dateOfBirthSchema,
+  PHONE_TYPES,
   phoneSchema,
   requiredTextSchema,
   typedDateSchema,
+  zipSchema,
 } from '../../Utils/inputSchemas';
-import { zipSchema } from '../../Utils/zipSchema';
 
 // Each schema takes a form's values as typed and outputs the API's payload.
 // server/testdata/vectors/report.json specifies the rules for both the app and the server.

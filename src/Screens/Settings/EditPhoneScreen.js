@@ -11,7 +11,7 @@ import { showToast } from '../../Components/Toasts';
 import { useCodeFlow } from '../../Hooks/codeFlow';
 import { useUser, useUserMutation } from '../../Hooks/user';
 import { ROUTES } from '../../Navigation/routes';
-import { formatPhone } from '../../Utils/formatting';
+import { formatPhone, formatTypedPhone } from '../../Utils/formatting';
 import {
   PHONE_TYPES,
   currentPasswordSchema,
@@ -28,8 +28,7 @@ const phoneInputSchema = v.object({
 });
 
 const getDefaultValues = phone => ({
-  // formatPhone adds invisible characters, which Backspace would have to delete.
-  number: phone?.number.replace(/^\+1(\d{3})(\d{3})/, '$1-$2-') ?? '',
+  number: formatTypedPhone(phone?.number ?? ''),
   type: phone?.type ?? 'mobile',
   isPrimary: phone?.isPrimary ?? false,
   smsOptIn: phone?.smsOptIn ?? false,

@@ -1,13 +1,13 @@
-import moment from 'moment';
 import { ReadStateCard } from '../../../Components/ReadStateCard';
 import { ALERT_APPEARANCES } from '../../../Utils/alertTypes';
-import { formatDate } from '../../../Utils/dates';
+import { formatDate, isCurrentYear, isToday } from '../../../Utils/dates';
 
-const getTimeFormat = time => {
-  if (moment().isSame(time, 'day')) {
-    return 'time';
+const formatAlertTime = createdAt => {
+  const time = new Date(createdAt);
+  if (isToday(time)) {
+    return formatDate(time, 'time');
   }
-  return moment().isSame(time, 'year') ? 'monthDay' : 'long';
+  return formatDate(time, isCurrentYear(time) ? 'monthDay' : 'long');
 };
 
 export const AlertCard = ({ alert, onOpen }) => (
@@ -15,7 +15,7 @@ export const AlertCard = ({ alert, onOpen }) => (
     {...(ALERT_APPEARANCES[alert.type] ?? { icon: 'bell-outline' })}
     title={alert.title}
     subtitle={alert.body}
-    caption={formatDate(alert.createdAt, getTimeFormat(alert.createdAt))}
+    caption={formatAlertTime(alert.createdAt)}
     isRead={alert.read}
     onPress={() => onOpen(alert)}
   />

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { ROUTES } from '../Navigation/routes';
-import { selectUnsentItems } from '../Redux/queueSlice';
-import { getCaseNumberLabel } from '../Utils/cases';
+import { Column } from '../../../Components/Layout';
+import { ListRow } from '../../../Components/ListRow';
+import { Notice } from '../../../Components/Notice';
+import { ROUTES } from '../../../Navigation/routes';
+import { selectUnsentItems } from '../../../Redux/queueSlice';
+import { getCaseNumberLabel } from '../../../Utils/cases';
 import {
   describeQueueItem,
   getReceiptParams,
   getSubmissionTitle,
-} from '../Utils/submissions';
-import { Column } from './Layout';
-import { ListRow } from './ListRow';
-import { Notice } from './Notice';
+} from '../../../Utils/submissions';
 
 /** Lists what has not been sent yet. It renders nothing while the queue is empty. */
 export const QueueBanner = () => {

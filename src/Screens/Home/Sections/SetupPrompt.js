@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTheme } from '@rneui/themed';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppButton } from '../../../Components/AppButton';
+import { AppText } from '../../../Components/AppText';
+import { Card } from '../../../Components/Card';
+import { ErrorNotice } from '../../../Components/ErrorNotice';
+import { IconCircle } from '../../../Components/IconCircle';
+import { Column, EqualColumns, Row } from '../../../Components/Layout';
+import { showToast } from '../../../Components/Toasts';
 import {
   useDeviceUnlockStatus,
   useSetDeviceUnlock,
-} from '../Hooks/deviceUnlock';
-import { usePrompt } from '../Hooks/prompts';
-import { useUser } from '../Hooks/user';
-import { ROUTES } from '../Navigation/routes';
-import { AppButton } from './AppButton';
-import { AppText } from './AppText';
-import { Card } from './Card';
-import { ErrorNotice } from './ErrorNotice';
-import { IconCircle } from './IconCircle';
-import { Column, EqualColumns, Row } from './Layout';
-import { showToast } from './Toasts';
+} from '../../../Hooks/deviceUnlock';
+import { usePrompt } from '../../../Hooks/prompts';
+import { useUser } from '../../../Hooks/user';
+import { ROUTES } from '../../../Navigation/routes';
 
 const PromptCard = ({
   icon,
@@ -87,7 +87,7 @@ const DeviceUnlockOffer = ({ prompt: { dismiss, preventRepeat } }) => {
 };
 
 /** Shows Home one card at most: the offer of device unlock, and after it the prompt to verify the email. */
-export const ContactPrompt = () => {
+export const SetupPrompt = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { emailVerified } = useUser();

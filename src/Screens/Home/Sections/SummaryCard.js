@@ -18,7 +18,7 @@ import {
 import { FeaturedCase } from '../Items/FeaturedCase';
 import { buildSummary } from '../summary';
 
-const PromptCard = ({ title, message, actionTitle, route, children }) => {
+const NextStepCard = ({ title, message, actionTitle, route, children }) => {
   const navigation = useNavigation();
   return (
     <Card>
@@ -89,7 +89,7 @@ export const SummaryCard = ({ casesQuery }) => {
 
   if (!hasFullAccess) {
     return (
-      <PromptCard
+      <NextStepCard
         title={t('home.upgradeTitle')}
         message={t('home.upgradeMessage')}
         actionTitle={t('upgradeCard.action')}
@@ -102,7 +102,7 @@ export const SummaryCard = ({ casesQuery }) => {
             onPress={() => navigation.navigate(ROUTES.LinkCase)}
           />
         )}
-      </PromptCard>
+      </NextStepCard>
     );
   }
   if (!cases) {
@@ -116,7 +116,7 @@ export const SummaryCard = ({ casesQuery }) => {
   }
   if (cases.length === 0) {
     return (
-      <PromptCard
+      <NextStepCard
         title={t('cases.emptyTitle')}
         message={t('cases.emptyMessage')}
         actionTitle={t('cases.link')}
@@ -128,7 +128,7 @@ export const SummaryCard = ({ casesQuery }) => {
   return verifiedCases.length > 0 ? (
     <BenefitsCard verifiedCases={verifiedCases} />
   ) : (
-    <PromptCard
+    <NextStepCard
       title={t('home.unverifiedTitle')}
       message={t('home.unverifiedMessage')}
       actionTitle={t('home.unverifiedAction')}

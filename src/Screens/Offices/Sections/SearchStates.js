@@ -1,16 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../Components/AppButton';
-import { RowCard } from '../../../Components/Card';
-import { HelpLineRow } from '../../../Components/HelpOptions';
+import { HelpLineCard } from '../../../Components/HelpOptions';
 import { EmptyState } from '../../../Components/States/EmptyState';
 import { ErrorState } from '../../../Components/States/ErrorState';
 import { useAnnouncement } from '../../../Hooks/useAnnouncement';
-
-const HelpLineCard = () => (
-  <RowCard>
-    <HelpLineRow />
-  </RowCard>
-);
 
 export const SearchPrompt = ({ search }) => {
   const { t } = useTranslation();

@@ -80,7 +80,7 @@ export const QueuedReceipt = ({ item }) => {
   const [isDiscarding, setIsDiscarding] = useState(false);
   const submission = describeQueueItem(item);
   const phase = getPhase(item);
-  const copy = useMutation({
+  const resubmission = useMutation({
     mutationFn: () => sendAsNew(item.id),
     onSuccess: queueItemId => navigation.setParams({ queueItemId }),
   });
@@ -92,8 +92,8 @@ export const QueuedReceipt = ({ item }) => {
     invalid: { title: t('receipt.fix'), onPress: editItem },
     conflict: {
       title: t('receipt.sendAsNew'),
-      isLoading: copy.isPending,
-      onPress: copy.mutate,
+      isLoading: resubmission.isPending,
+      onPress: resubmission.mutate,
     },
   };
   const primaryAction = primaryActions[phase] ?? {
@@ -115,7 +115,7 @@ export const QueuedReceipt = ({ item }) => {
         {...APPEARANCES[phase]}
         title={t(`receipt.queuedTitles.${phase}`)}
       />
-      <ErrorNotice error={copy.error} />
+      <ErrorNotice error={resubmission.error} />
       <PhaseNotice phase={phase} item={item} />
       {phase !== 'conflict' && <Timeline submission={submission} />}
       {phase !== 'uploading' && (

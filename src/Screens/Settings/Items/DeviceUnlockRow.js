@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../../Components/SwitchRow';
 import { showToast } from '../../../Components/Toasts';
 import {
+  isUnlockCanceled,
   useDeviceUnlockStatus,
   useSetDeviceUnlock,
 } from '../../../Hooks/deviceUnlock';
 import { getErrorMessage } from '../../../Utils/errorMessages';
 
 const showFailure = error => {
-  if (error.code !== 'unlock_canceled') {
+  if (!isUnlockCanceled(error)) {
     showToast(getErrorMessage(error), 'error');
   }
 };

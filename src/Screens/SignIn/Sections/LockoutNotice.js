@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../Components/AppButton';
-import { RowCard } from '../../../Components/Card';
-import { HelpLineRow } from '../../../Components/HelpOptions';
+import { HelpLineCard } from '../../../Components/HelpOptions';
 import { Notice } from '../../../Components/Notice';
 import { formatRetryTime } from '../../../Utils/errorMessages';
 
@@ -22,9 +21,7 @@ export const LockoutNotice = ({ lockedUntil, onReset }) => {
           onPress={onReset}
         />
       </Notice>
-      <RowCard>
-        <HelpLineRow />
-      </RowCard>
+      <HelpLineCard />
     </>
   );
 };

@@ -9,7 +9,7 @@ export const PageGrid = ({ pages, isAdding, onOpenPage, onRemovePage }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme().theme;
-  const [removedPage, setRemovedPage] = useState(null);
+  const [pageToRemove, setPageToRemove] = useState(null);
   return (
     <View style={styles.grid}>
       {pages.map((page, index) => (
@@ -19,7 +19,7 @@ export const PageGrid = ({ pages, isAdding, onOpenPage, onRemovePage }) => {
               page={page}
               pageNumber={index + 1}
               onOpen={() => onOpenPage(index)}
-              onRemove={() => setRemovedPage(page)}
+              onRemove={() => setPageToRemove(page)}
             />
           </View>
         </View>
@@ -34,14 +34,14 @@ export const PageGrid = ({ pages, isAdding, onOpenPage, onRemovePage }) => {
           </View>
         </View>
       )}
-      {removedPage && (
+      {pageToRemove && (
         <RemovePageSheet
-          pageNumber={pages.indexOf(removedPage) + 1}
+          pageNumber={pages.indexOf(pageToRemove) + 1}
           onConfirm={() => {
-            setRemovedPage(null);
-            onRemovePage(removedPage);
+            setPageToRemove(null);
+            onRemovePage(pageToRemove);
           }}
-          onClose={() => setRemovedPage(null)}
+          onClose={() => setPageToRemove(null)}
         />
       )}
     </View>

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTheme } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../Components/AppButton';
 import { AppText } from '../../../Components/AppText';
-import { Card, RowCard } from '../../../Components/Card';
+import { Card } from '../../../Components/Card';
 import { ErrorNotice } from '../../../Components/ErrorNotice';
 import { EqualColumns, Row } from '../../../Components/Layout';
-import { ListRow } from '../../../Components/ListRow';
+import { LinkCard } from '../../../Components/LinkCard';
 import { Notice } from '../../../Components/Notice';
 import { Screen } from '../../../Components/Screen/Screen';
 import { MAX_PAGE_COUNT } from '../../../Controllers/pageCapture';
@@ -22,34 +21,12 @@ import { FramingGuide } from './FramingGuide';
 import { PageGrid } from './PageGrid';
 import { useStepFrame } from './useStepFrame';
 
-const ChoiceSummary = ({ draft, onEdit }) => {
-  const { t } = useTranslation();
-  const { isLargeText } = useTheme().theme;
-  const editLabel = (
-    <AppText variant="bodyStrong" color="primary">
-      {t('common.edit')}
-    </AppText>
-  );
-  return (
-    <RowCard>
-      <ListRow
-        {...getSubmissionAppearance(draft)}
-        title={getSubmissionTitle(draft)}
-        subtitle={useCaseSummary(draft.caseNumber)}
-        trailing={!isLargeText && editLabel}
-        onPress={onEdit}
-      >
-        {isLargeText && editLabel}
-      </ListRow>
-    </RowCard>
-  );
-};
-
 /** @param {{editor: ReturnType<typeof import('../useUploadDraft').useUploadDraft>}} props */
 export const PhotosStep = ({ editor, onEditChoice, onOpenPage }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { draft, isCapturing, captureError } = editor;
+  const caseSummary = useCaseSummary(draft.caseNumber);
   const pageCount = draft.pages.length;
   const hasPages = pageCount > 0;
   const pageTotal = t('upload.pageTotal', {
@@ -94,7 +71,13 @@ export const PhotosStep = ({ editor, onEditChoice, onOpenPage }) => {
 
   return (
     <Screen {...useStepFrame(1)} footer={hasPages ? sendButton : cameraButton}>
-      <ChoiceSummary draft={draft} onEdit={onEditChoice} />
+      <LinkCard
+        {...getSubmissionAppearance(draft)}
+        title={getSubmissionTitle(draft)}
+        subtitle={caseSummary}
+        linkTitle={t('common.edit')}
+        onPress={onEditChoice}
+      />
       <Card>
         <Row isSpread>
           <AppText variant="bodyStrong" isHeading>
