@@ -1,12 +1,28 @@
-import { CaptureProtection } from 'react-native-capture-protection';
-import { privacyScreen } from './privacyScreen';
+import { NativeModules } from 'react-native';
+import { lightColors } from '../Themes/colors';
 
-jest.mock('react-native-capture-protection', () => ({
-  CaptureProtection: { prevent: jest.fn() },
-}));
+// Only the native module is replaced, so the library's own option handling runs.
+const nativeModule = {
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+  preventAppSwitcherWithText: jest.fn(),
+  preventScreenshot: jest.fn(),
+};
+NativeModules.CaptureProtection = nativeModule;
+const { privacyScreen } = require('./privacyScreen');
 
-test('covers the app switcher alone, since the default also blocks iOS screenshots', () => {
-  privacyScreen.enable();
+test('covers the iOS app switcher with the header color', async () => {
+  await privacyScreen.enable();
 
-  expect(CaptureProtection.prevent).toHaveBeenCalledWith({ appSwitcher: true });
+  expect(nativeModule.preventAppSwitcherWithText).toHaveBeenCalledWith(
+    '',
+    lightColors.onHeader,
+    lightColors.header,
+  );
+});
+
+test('leaves iOS screenshots enabled', async () => {
+  await privacyScreen.enable();
+
+  expect(nativeModule.preventScreenshot).not.toHaveBeenCalled();
 });
