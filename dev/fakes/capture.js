@@ -45,7 +45,7 @@ export const createFakeCaptureServices = () => {
       deletePage: async (userId, page) => getPages(userId).delete(page),
       deleteAccountFiles: async userId => pagesByUserId.delete(userId),
       deleteImage: async uri => temporaryUris.delete(uri),
-      deleteLeftoverImages: async () => temporaryUris.clear(),
+      deleteOrphanedImages: async () => temporaryUris.clear(),
       /** For tests only. */
       countTemporaryImages: () => temporaryUris.size,
     },

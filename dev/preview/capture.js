@@ -77,7 +77,7 @@ export const browserCaptureServices = {
       (await openPages(userId)).delete(`/${page}`),
     deleteAccountFiles: userId => caches.delete(getCacheName(userId)),
     deleteImage: async uri => URL.revokeObjectURL(uri),
-    // An object URL ends with its document, so none is left over.
-    deleteLeftoverImages: async () => {},
+    // An object URL ends with its document, so none is orphaned.
+    deleteOrphanedImages: async () => {},
   },
 };

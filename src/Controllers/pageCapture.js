@@ -81,6 +81,7 @@ export const capturePages = async ({
   }
   // The originals hold GPS tags. The next launch repeats a failed deletion.
   await Promise.allSettled(uris.map(device.files.deleteImage));
+  await Promise.allSettled([device.files.deleteOrphanedImages()]);
   if (errors.length > 0) {
     throw errors[0];
   }

@@ -53,6 +53,13 @@ test('deletes the original and every intermediate image', async () => {
   expect(device.files.countTemporaryImages()).toBe(0);
 });
 
+test('deletes a copy that the picker made and did not return', async () => {
+  await device.camera.pickPhotos();
+  stubLibrary(await device.camera.pickPhotos());
+  await capture({ source: 'library' });
+  expect(device.files.countTemporaryImages()).toBe(0);
+});
+
 test('does not open the camera for an 11th page', async () => {
   const takePhoto = jest.spyOn(device.camera, 'takePhoto');
   await expect(capture({ maxCount: 0 })).rejects.toMatchObject({

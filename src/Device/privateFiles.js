@@ -66,8 +66,8 @@ export const privateFiles = {
     }
   },
 
-  /** Deletes the temporary images of a process that ended while it was adding a page. */
-  deleteLeftoverImages: async () => {
+  /** Deletes every temporary image: those of a process that ended while adding a page, and the copy that Android's picker does not return. */
+  deleteOrphanedImages: async () => {
     for (const directory of [TemporaryDirectoryPath, CachesDirectoryPath]) {
       const files = await readDir(directory);
       await Promise.all(

@@ -58,6 +58,6 @@ test("deletes only the picker's and the resizer's leftovers", async () => {
     .mockResolvedValueOnce(
       [...leftovers, `${UUID}.pdf`, UUID].map(name => ({ name, path: name })),
     );
-  await privateFiles.deleteLeftoverImages();
+  await privateFiles.deleteOrphanedImages();
   expect(fs.unlink.mock.calls.flat()).toEqual(leftovers);
 });

@@ -1,6 +1,7 @@
 import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useRecordActivity } from '../../Context/ActivityContext';
 import { AppText } from '../AppText';
@@ -25,6 +26,7 @@ export const TextField = ({
   ...inputProps
 }) => {
   const styles = useInputStyles();
+  const { t } = useTranslation();
   const { theme } = useTheme();
   const form = useFormContext();
   const { field, fieldState } = useController({ name });
@@ -56,6 +58,10 @@ export const TextField = ({
             field.onBlur();
           }}
           returnKeyType={nextName ? 'next' : 'done'}
+          // iOS labels a number pad's button in English otherwise.
+          inputAccessoryViewButtonLabel={
+            nextName ? t('common.continue') : t('common.done')
+          }
           submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
           onSubmitEditing={() =>
             nextName ? form.setFocus(nextName) : form.submit()

@@ -137,7 +137,7 @@ export const createSubmissionQueue = ({ account, store, device, onSent }) => {
       });
       await Promise.allSettled([
         deleteOrphanedPages(),
-        device.files.deleteLeftoverImages(),
+        device.files.deleteOrphanedImages(),
       ]);
     };
     loadAndSend();

@@ -47,6 +47,7 @@ export const SearchBar = ({ search }) => {
         autoComplete="postal-code"
         inputMode="numeric"
         returnKeyType="search"
+        inputAccessoryViewButtonLabel={t('offices.search')}
         submitBehavior="submit"
         selectTextOnFocus
         allowFontScaling={false}

@@ -6,15 +6,17 @@ import { TextField } from '../../../Components/Form/TextField';
 import { Column, EqualColumns } from '../../../Components/Layout';
 import { SectionTitle } from '../../../Components/SectionTitle';
 
-// React Native has no cross-platform autofill hint for a city or a state.
-const CITY_AUTOFILL_PROPS = Platform.select({
-  android: { autoComplete: 'postal-address-locality' },
-  ios: { textContentType: 'addressCity' },
-});
-const STATE_AUTOFILL_PROPS = Platform.select({
-  android: { autoComplete: 'postal-address-region' },
-  ios: { textContentType: 'addressState' },
-});
+// React Native has no cross-platform hint for a city or a state, and on Android it maps
+// address-line1 to the state and address-line2 to the city.
+const buildAutofillProps = (autoComplete, textContentType) =>
+  Platform.select({ android: { autoComplete }, ios: { textContentType } });
+
+const AUTOFILL_PROPS = {
+  street: buildAutofillProps('street-address', 'streetAddressLine1'),
+  unit: buildAutofillProps('postal-address-extended', 'streetAddressLine2'),
+  city: buildAutofillProps('postal-address-locality', 'addressCity'),
+  state: buildAutofillProps('postal-address-region', 'addressState'),
+};
 
 const AddressGroup = ({ name, title, streetHint, nextName }) => {
   const { t } = useTranslation();
@@ -26,20 +28,20 @@ const AddressGroup = ({ name, title, streetHint, nextName }) => {
         nextName={`${name}.unit`}
         label={t('report.address.street')}
         hint={streetHint}
-        autoComplete="address-line1"
+        {...AUTOFILL_PROPS.street}
         autoCapitalize="words"
       />
       <TextField
         name={`${name}.unit`}
         nextName={`${name}.city`}
         label={t('report.address.unit')}
-        autoComplete="address-line2"
+        {...AUTOFILL_PROPS.unit}
       />
       <TextField
         name={`${name}.city`}
         nextName={`${name}.state`}
         label={t('report.address.city')}
-        {...CITY_AUTOFILL_PROPS}
+        {...AUTOFILL_PROPS.city}
         autoCapitalize="words"
       />
       <EqualColumns>
@@ -47,7 +49,7 @@ const AddressGroup = ({ name, title, streetHint, nextName }) => {
           name={`${name}.state`}
           nextName={`${name}.zip`}
           label={t('report.address.state')}
-          {...STATE_AUTOFILL_PROPS}
+          {...AUTOFILL_PROPS.state}
           autoCapitalize="characters"
         />
         <TextField
