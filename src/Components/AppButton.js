@@ -74,7 +74,7 @@ const useStyles = makeStyles(({ colors, spacing, radius, sizes }) => ({
     borderColor: colors.primary,
     borderWidth: 1,
   },
-  text: { minHeight: sizes.touchTarget, paddingHorizontal: 0 },
-  dangerText: { minHeight: sizes.touchTarget, paddingHorizontal: 0 },
+  text: { paddingHorizontal: 0 },
+  dangerText: { paddingHorizontal: 0 },
   disabled: { opacity: 0.5 },
 }));

@@ -1,8 +1,14 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { useTheme } from '@rneui/themed';
 
-/** A decorative Material Design icon. color is a key of theme.colors. */
-export const AppIcon = ({ name, size = 24, color = 'text', style }) => {
+/**
+ * A decorative Material Design icon.
+ *
+ * @param {object} props
+ * @param {string} [props.color] A key of theme.colors.
+ * @param {string} [props.textVariant] Centers the icon on the first line of text of this theme.typography key.
+ */
+export const AppIcon = ({ name, size = 24, color = 'text', textVariant }) => {
   const { theme } = useTheme();
   return (
     <MaterialDesignIcons
@@ -10,7 +16,9 @@ export const AppIcon = ({ name, size = 24, color = 'text', style }) => {
       name={name}
       size={size}
       color={theme.colors[color]}
-      style={style}
+      style={
+        textVariant && { lineHeight: theme.typography[textVariant].lineHeight }
+      }
     />
   );
 };

@@ -11,7 +11,7 @@ export const CheckList = ({ title, items }) => (
     )}
     {items.map(item => (
       <Row key={item} gap="sm" isTopAligned>
-        <AppIcon name="check" color="success" size={22} />
+        <AppIcon name="check" color="success" size={22} textVariant="body" />
         <AppText>{item}</AppText>
       </Row>
     ))}

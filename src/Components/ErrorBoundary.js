@@ -1,16 +1,21 @@
-import { makeStyles } from '@rneui/themed';
+import { makeStyles, useTheme } from '@rneui/themed';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StatusBar } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppButton } from './AppButton';
+import { HelpLineCard } from './HelpOptions';
 import { EmptyState } from './States/EmptyState';
 
 const CrashScreen = ({ onRestart }) => {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { mode } = useTheme().theme;
   return (
     <SafeAreaView style={styles.screen}>
+      <StatusBar
+        barStyle={mode === 'dark' ? 'light-content' : 'dark-content'}
+      />
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
           icon="alert-circle-outline"
@@ -19,6 +24,7 @@ const CrashScreen = ({ onRestart }) => {
           message={t('crash.message')}
         >
           <AppButton title={t('crash.action')} onPress={onRestart} />
+          <HelpLineCard />
         </EmptyState>
       </ScrollView>
     </SafeAreaView>

@@ -67,6 +67,18 @@ export const getCaseTitle = ({
 };
 
 /**
+ * Returns a case as an option of a RadioList.
+ *
+ * @param {Case} linkedCase
+ */
+export const buildCaseOption = linkedCase => ({
+  ...getCaseAppearance(linkedCase),
+  value: linkedCase.caseNumber,
+  label: getCaseTitle(linkedCase),
+  description: linkedCase.verified && getCaseNumberLabel(linkedCase.caseNumber),
+});
+
+/**
  * Returns the renewal as of today, so that a cached case stays right, or null if the case has none.
  *
  * @param {Case} linkedCase

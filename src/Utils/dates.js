@@ -39,14 +39,23 @@ export const insertDateSlashes = text =>
     .replace(/^(\d{2}\/\d{2})(\d{1,4})$/, '$1/$2');
 
 /** Formats a YYYY-MM-DD date, or a time in the phone's zone, with a `dateFormats` key. */
-export const formatDate = (value, format = 'medium') =>
+export const formatDate = (value, format = 'medium', options) =>
   moment(value)
     .locale(i18n.language)
-    .format(i18n.t(`dateFormats.${format}`));
+    .format(i18n.t(`dateFormats.${format}`, options));
 
 /** Formats a month and day, with the year when it is not the current one. */
 export const formatShortDate = value =>
   formatDate(value, isCurrentYear(value) ? 'short' : 'medium');
+
+/** Returns "at 3:15 PM", with the date when it is not today. The time is rounded up to a minute. */
+export const formatRetryTime = time => {
+  const retryTime = moment(time).add(59, 'seconds');
+  // Spanish agrees with the hour: "a la 1:15", but "a las 2:15".
+  return formatDate(retryTime, isToday(retryTime) ? 'atTime' : 'onDateAtTime', {
+    count: Number(retryTime.format('h')),
+  });
+};
 
 /** Returns "today", "tomorrow", "in 8 days" or "3 days ago". */
 export const formatRelativeDays = date => {

@@ -2,6 +2,7 @@ import { i18n } from '../Locales/i18n';
 import {
   countDaysUntil,
   formatDate,
+  formatRetryTime,
   insertDateSlashes,
   parseTypedDate,
 } from './dates';
@@ -44,3 +45,14 @@ test('formats a date in Spanish', async () => {
   await i18n.changeLanguage('es');
   expect(formatDate('2027-02-24', 'long')).toBe('24 de febrero de 2027');
 });
+
+test.each([
+  ['2020-03-05T13:15', 'el 5 de marzo a la 1:15'],
+  ['2020-03-05T14:15', 'el 5 de marzo a las 2:15'],
+])(
+  'makes the Spanish article of %s agree with its hour',
+  async (time, expectedText) => {
+    await i18n.changeLanguage('es');
+    expect(formatRetryTime(time)).toContain(expectedText);
+  },
+);

@@ -17,6 +17,11 @@ export const requiredTextSchema = v.pipe(
   v.nonEmpty('required'),
 );
 
+export const requiredChoiceSchema = v.pipe(
+  v.string(),
+  v.nonEmpty('choice_required'),
+);
+
 const digitsSchema = v.pipe(
   v.string('required'),
   v.transform(removeSeparators),

@@ -49,5 +49,5 @@ export const ResendCode = ({ sentAt, onResend }) => {
 
 // The height is the button's, so that the fields below do not move when it appears.
 const useStyles = makeStyles(({ sizes }) => ({
-  countdown: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  countdown: { minHeight: sizes.control, justifyContent: 'center' },
 }));

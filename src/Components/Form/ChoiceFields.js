@@ -49,13 +49,14 @@ const ChoiceField = ({ Choices, name, label, hint, options }) => {
         label={label}
         options={options}
         value={field.value}
+        isInvalid={fieldState.invalid}
         onChange={field.onChange}
-      />
+      />{' '}
     </FieldFrame>
   );
 };
 
-const SheetPicker = ({ label, options, value, onChange }) => {
+const SheetPicker = ({ label, options, value, isInvalid, onChange }) => {
   const styles = useInputStyles();
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
@@ -70,7 +71,7 @@ const SheetPicker = ({ label, options, value, onChange }) => {
       <Touchable
         aria-label={`${label}: ${text}`}
         aria-expanded={isOpen}
-        style={[styles.box, styles.picker]}
+        style={[styles.box, styles.picker, isInvalid && styles.invalid]}
         onPress={() => setIsOpen(true)}
       >
         <AppText color={selectedLabel ? 'text' : 'secondaryText'}>

@@ -14,7 +14,12 @@ export const FieldFrame = ({ label, hint, errorCode, children }) => {
       {children}
       {errorMessage ? (
         <Row role="alert" gap="xs" isTopAligned>
-          <AppIcon name="alert-circle" color="error" size={19} />
+          <AppIcon
+            name="alert-circle"
+            color="error"
+            size={19}
+            textVariant="secondaryStrong"
+          />
           <AppText variant="secondaryStrong" color="error">
             {errorMessage}
           </AppText>

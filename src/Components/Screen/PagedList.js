@@ -72,6 +72,8 @@ export const PagedList = ({
         <Column gap="md" style={styles.header}>
           <ConnectionBanner query={query} />
           {header}
+          {/* Adds the gap before the first item only when something precedes it. */}
+          <View />
         </Column>
       }
       ListFooterComponent={
@@ -94,6 +96,6 @@ export const PagedList = ({
 
 const useStyles = makeStyles(({ spacing }) => ({
   placeholder: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  item: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

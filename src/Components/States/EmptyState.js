@@ -17,7 +17,7 @@ const useStyles = makeStyles(({ spacing }) => ({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+
     paddingVertical: spacing.xl,
   },
 }));

@@ -48,8 +48,12 @@ const getDeadlineText = ({ dueDate, interviewAt }, isOverdue, t) => {
   return isOverdue ? t('tasks.overdue', values) : t('tasks.due', values);
 };
 
-/** @param {{task: import('../../Utils/tasks').Task}} props */
-export const TaskRow = ({ task }) => {
+/**
+ * @param {object} props
+ * @param {import('../../Utils/tasks').Task} props.task
+ * @param {boolean} [props.showsCase] Names the program and whose case it is, for a list that spans cases.
+ */
+export const TaskRow = ({ task, showsCase }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -75,10 +79,11 @@ export const TaskRow = ({ task }) => {
           {getDeadlineText(task, isOverdue, t)}
         </AppText>
       )}
-      <AppText
-        variant="secondary"
-        color="secondaryText"
-      >{`${t(`programs.short.${task.program}`)} · ${owner}`}</AppText>
+      {showsCase && (
+        <AppText variant="secondary" color="secondaryText">
+          {`${t(`programs.short.${task.program}`)} · ${owner}`}
+        </AppText>
+      )}
       {isOverdue && (
         <AppText variant="secondaryStrong">
           {t(`tasks.overdueAdvice.${task.type}`)}

@@ -29,7 +29,7 @@ const TaskCard = ({ caseNumber }) => {
   return (
     <RowCard>
       {tasks.map(task => (
-        <TaskRow key={task.id} task={task} />
+        <TaskRow key={task.id} task={task} showsCase={!caseNumber} />
       ))}
       {tasks.length === 0 && (
         <ListRow

@@ -4,16 +4,13 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../Components/Layout';
 import { useRefreshControl } from '../../Components/Screen/useRefreshControl';
-import {
-  ConnectionBanner,
-  LastUpdated,
-} from '../../Components/States/QueryStatus';
+import { LastUpdated } from '../../Components/States/QueryStatus';
 import { TaskSection } from '../../Components/Tasks/TaskSection';
 import { useCasesQuery } from '../../Hooks/cases';
 import { useLettersPrefetch } from '../../Hooks/letters';
 import { useTasksQuery } from '../../Hooks/tasks';
+import { HomeBanners } from './Sections/HomeBanners';
 import { HEADER_OVERLAP, HomeHeader } from './Sections/HomeHeader';
-import { QueueBanner } from './Sections/QueueBanner';
 import { SetupPrompt } from './Sections/SetupPrompt';
 import { SummaryCard } from './Sections/SummaryCard';
 import { TileGrid } from './Sections/TileGrid';
@@ -43,8 +40,7 @@ export const HomeScreen = () => {
         <HomeHeader />
         <Column gap="md" style={styles.content}>
           <SummaryCard casesQuery={casesQuery} />
-          {casesQuery.data && <ConnectionBanner query={casesQuery} />}
-          <QueueBanner />
+          <HomeBanners casesQuery={casesQuery} />
           {hasVerifiedCase && <TaskSection />}
           <SetupPrompt />
           <TileGrid />

@@ -4,6 +4,7 @@ import {
   dateOfBirthSchema,
   PHONE_TYPES,
   phoneSchema,
+  requiredChoiceSchema,
   requiredTextSchema,
   typedDateSchema,
   zipSchema,
@@ -58,11 +59,7 @@ export const getChangeDateRange = () => ({
 });
 
 const createChoiceSchema = choices =>
-  v.pipe(
-    v.string(),
-    v.nonEmpty('choice_required'),
-    v.picklist(choices, 'invalid'),
-  );
+  v.pipe(requiredChoiceSchema, v.picklist(choices, 'invalid'));
 
 const optionalTextSchema = v.pipe(
   v.string(),

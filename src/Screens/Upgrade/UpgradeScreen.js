@@ -9,7 +9,7 @@ import { showToast } from '../../Components/Toasts';
 import { useValidatedForm } from '../../Hooks/forms';
 import { useCompleteUpgrade, useStartUpgrade } from '../../Hooks/upgrade';
 import { useBackOverride } from '../../Hooks/useBackOverride';
-import { formatRetryTime } from '../../Utils/errorMessages';
+import { formatRetryTime } from '../../Utils/dates';
 import {
   caseNumberSchema,
   dateOfBirthSchema,

@@ -27,7 +27,7 @@ const PromptCard = ({
   onDismiss,
 }) => {
   const { t } = useTranslation();
-  const { isLargeText, sizes } = useTheme().theme;
+  const { isLargeText } = useTheme().theme;
   return (
     <Card>
       <Row isTopAligned>
@@ -46,7 +46,7 @@ const PromptCard = ({
         <AppButton
           title={t('prompts.notNow')}
           variant="text"
-          style={{ minHeight: sizes.control }}
+
           onPress={onDismiss}
         />
         <AppButton variant="outline" {...action} />

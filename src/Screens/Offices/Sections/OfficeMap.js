@@ -83,8 +83,8 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   header: { flexGrow: 0, maxHeight: '40%' },
   headerContent: {
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
   },
   map: { flex: 1, backgroundColor: colors.divider },
 }));

@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppButton } from '../../../Components/AppButton';
-import { RadioList } from '../../../Components/Form/ChoiceFields';
+import * as v from 'valibot';
+import { RadioField } from '../../../Components/Form/ChoiceFields';
 import { IconButton } from '../../../Components/IconButton';
-import { Notice } from '../../../Components/Notice';
-import { Screen } from '../../../Components/Screen/Screen';
-import { SectionTitle } from '../../../Components/SectionTitle';
+import { FormScreen } from '../../../Components/Screen/FormScreen';
+import { useValidatedForm } from '../../../Hooks/forms';
 import { ROUTES } from '../../../Navigation/routes';
+import { buildCaseOption } from '../../../Utils/cases';
+import { requiredChoiceSchema } from '../../../Utils/inputSchemas';
 import { REPORT_CATEGORY_APPEARANCES } from '../../../Utils/submissions';
-import { CaseChoices } from '../Items/CaseChoices';
 import { findOrCreateDraft, listReportDrafts } from '../reportDrafts';
 import { DraftList } from './DraftList';
 import { ReportStepper } from './ReportStepper';
+
+const choiceSchema = v.object({
+  caseNumber: requiredChoiceSchema,
+  category: requiredChoiceSchema,
+});
 
 export const ChooseStep = ({
   cases,
@@ -22,25 +26,21 @@ export const ChooseStep = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [chosenNumber, setChosenNumber] = useState(initialChoice.caseNumber);
-  const [category, setCategory] = useState(initialChoice.category);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const chosenCase =
+  const initialCase =
     cases.length === 1
       ? cases[0]
-      : cases.find(linkedCase => linkedCase.caseNumber === chosenNumber);
-  const caseNumber = chosenCase?.caseNumber;
-  const isComplete = Boolean(caseNumber && category);
-
-  const submitChoice = () => {
-    setHasSubmitted(true);
-    if (isComplete) {
-      onOpenDraft(findOrCreateDraft(allDrafts, { caseNumber, category }));
-    }
-  };
+      : cases.find(({ caseNumber }) => caseNumber === initialChoice.caseNumber);
+  const form = useValidatedForm({
+    schema: choiceSchema,
+    defaultValues: {
+      caseNumber: initialCase?.caseNumber ?? '',
+      category: initialChoice.category ?? '',
+    },
+    onSubmit: choice => onOpenDraft(findOrCreateDraft(allDrafts, choice)),
+  });
 
   return (
-    <Screen
+    <FormScreen
       title={t('report.title')}
       action={
         <IconButton
@@ -50,30 +50,17 @@ export const ChooseStep = ({
         />
       }
       subheader={<ReportStepper step="choose" />}
-      footer={
-        <>
-          {hasSubmitted && !isComplete && (
-            <Notice
-              tone="error"
-              message={
-                caseNumber ? t('report.chooseCategory') : t('report.chooseCase')
-              }
-              isAnnounced
-            />
-          )}
-          <AppButton title={t('common.continue')} onPress={submitChoice} />
-        </>
-      }
+      form={form}
+      submitTitle={t('common.continue')}
     >
       <DraftList drafts={listReportDrafts(allDrafts)} onOpen={onOpenDraft} />
-      <SectionTitle>{t('report.caseQuestion')}</SectionTitle>
-      <CaseChoices
-        cases={cases}
-        value={caseNumber}
-        onChange={setChosenNumber}
+      <RadioField
+        name="caseNumber"
+        label={t('fields.caseQuestion')}
+        options={cases.map(buildCaseOption)}
       />
-      <SectionTitle>{t('report.action')}</SectionTitle>
-      <RadioList
+      <RadioField
+        name="category"
         label={t('report.action')}
         options={Object.entries(REPORT_CATEGORY_APPEARANCES).map(
           ([value, appearance]) => ({
@@ -83,9 +70,7 @@ export const ChooseStep = ({
             description: t(`report.examples.${value}`),
           }),
         )}
-        value={category}
-        onChange={setCategory}
       />
-    </Screen>
+    </FormScreen>
   );
 };

@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../Components/AppButton';
 import { AppText } from '../../../Components/AppText';
-import { Card } from '../../../Components/Card';
 import { DoubleTapGuard } from '../../../Components/DoubleTapGuard';
 import { ErrorNotice } from '../../../Components/ErrorNotice';
+import { RadioList } from '../../../Components/Form/ChoiceFields';
+import { LinkCard } from '../../../Components/LinkCard';
 import { Notice } from '../../../Components/Notice';
 import { ReportSummary } from '../../../Components/ReportSummary';
 import { Screen } from '../../../Components/Screen/Screen';
@@ -14,10 +15,13 @@ import { SectionTitle } from '../../../Components/SectionTitle';
 import { Sheet } from '../../../Components/Sheet';
 import { useIsConnected } from '../../../Hooks/queries';
 import { useSubmissionQueue } from '../../../Hooks/queue';
+import { useCaseSummary } from '../../../Hooks/submissions';
 import { ROUTES } from '../../../Navigation/routes';
-import { getSubmissionTitle } from '../../../Utils/submissions';
-import { CaseChoices } from '../Items/CaseChoices';
-import { ReportHeading } from '../Items/ReportHeading';
+import { buildCaseOption } from '../../../Utils/cases';
+import {
+  getSubmissionAppearance,
+  getSubmissionTitle,
+} from '../../../Utils/submissions';
 import { getDraftName } from '../reportDrafts';
 import { ReportStepper } from './ReportStepper';
 
@@ -70,19 +74,16 @@ export const ReviewStep = ({ draft, payload, cases, onChangeCase, onEdit }) => {
           message={t('report.offline')}
         />
       )}
-      <Card>
-        <ReportHeading category={category} caseNumber={caseNumber} />
-        {!isCaseVerified && (
-          <Notice tone="error" message={t('report.caseUnlinked')} isAnnounced />
-        )}
-        {(cases.length > 1 || !isCaseVerified) && (
-          <AppButton
-            title={t('report.changeCase')}
-            variant="outline"
-            onPress={openCaseSheet}
-          />
-        )}
-      </Card>
+      <LinkCard
+        {...getSubmissionAppearance(draft)}
+        title={getSubmissionTitle(draft)}
+        subtitle={useCaseSummary(caseNumber)}
+        linkTitle={t('report.changeCase')}
+        onPress={openCaseSheet}
+      />
+      {!isCaseVerified && (
+        <Notice tone="error" message={t('report.caseUnlinked')} isAnnounced />
+      )}
       <SectionTitle>{t('report.checkAnswers')}</SectionTitle>
       <ReportSummary category={category} payload={payload}>
         <AppButton
@@ -97,11 +98,12 @@ export const ReviewStep = ({ draft, payload, cases, onChangeCase, onEdit }) => {
       </AppText>
       {isChoosingCase && (
         <Sheet
-          title={t('report.caseQuestion')}
+          title={t('fields.caseQuestion')}
           onClose={() => setIsChoosingCase(false)}
         >
-          <CaseChoices
-            cases={cases}
+          <RadioList
+            label={t('fields.caseQuestion')}
+            options={cases.map(buildCaseOption)}
             value={caseNumber}
             onChange={chosenNumber => {
               setIsChoosingCase(false);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../Components/AppButton';
 import { HelpLineCard } from '../../../Components/HelpOptions';
 import { Notice } from '../../../Components/Notice';
-import { formatRetryTime } from '../../../Utils/errorMessages';
+import { formatRetryTime } from '../../../Utils/dates';
 
 export const LockoutNotice = ({ lockedUntil, onReset }) => {
   const { t } = useTranslation();

@@ -4,10 +4,11 @@ import { AppText } from '../../../Components/AppText';
 import { RadioField } from '../../../Components/Form/ChoiceFields';
 import { FormScreen } from '../../../Components/Screen/FormScreen';
 import { useValidatedForm } from '../../../Hooks/forms';
+import { requiredChoiceSchema } from '../../../Utils/inputSchemas';
 
 // Fields are indexed, because an agency's question id may contain a dot, which would nest the field.
 const answersSchema = v.object({
-  choiceIds: v.array(v.pipe(v.string(), v.nonEmpty('choice_required'))),
+  choiceIds: v.array(requiredChoiceSchema),
 });
 
 export const QuestionsStep = ({ questions, onSubmit, ...screenProps }) => {

@@ -1,21 +1,18 @@
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { AppButton } from '../../../Components/AppButton';
-import { AppText } from '../../../Components/AppText';
 import { DiscardGuard } from '../../../Components/DiscardGuard';
 import { RadioField } from '../../../Components/Form/ChoiceFields';
 import { CaseNumberField } from '../../../Components/Form/TypedFields';
+import { FormScreen } from '../../../Components/Screen/FormScreen';
 import { Screen } from '../../../Components/Screen/Screen';
 import { LoadingState } from '../../../Components/States/LoadingState';
 import { useCasesQuery } from '../../../Hooks/cases';
 import { useValidatedForm } from '../../../Hooks/forms';
+import { buildCaseOption } from '../../../Utils/cases';
 import {
-  getCaseAppearance,
-  getCaseNumberLabel,
-  getCaseTitle,
-} from '../../../Utils/cases';
-import { caseNumberSchema } from '../../../Utils/inputSchemas';
+  caseNumberSchema,
+  requiredChoiceSchema,
+} from '../../../Utils/inputSchemas';
 import { DOC_TYPES, getSubmissionAppearance } from '../../../Utils/submissions';
 import { DraftList } from './DraftList';
 import { RequestList } from './RequestList';
@@ -29,7 +26,7 @@ const choiceSchema = v.lazy(({ caseChoice }) =>
     caseChoice === TYPED_CASE
       ? { caseNumber: caseNumberSchema, docType: docTypeSchema }
       : {
-          caseChoice: v.pipe(v.string(), v.nonEmpty('choice_required')),
+          caseChoice: requiredChoiceSchema,
           docType: docTypeSchema,
         },
   ),
@@ -57,14 +54,9 @@ const ChoiceForm = ({ draft, cases, onContinue, onOpenDraft }) => {
     onSubmit: ({ caseChoice, caseNumber = caseChoice, docType }) =>
       onContinue({ caseNumber, docType }),
   });
-  const { errors, dirtyFields } = form.formState;
+  const { dirtyFields } = form.formState;
   const caseOptions = [
-    ...cases.map(item => ({
-      ...getCaseAppearance(item),
-      value: item.caseNumber,
-      label: getCaseTitle(item),
-      description: item.verified && getCaseNumberLabel(item.caseNumber),
-    })),
+    ...cases.map(buildCaseOption),
     {
       value: TYPED_CASE,
       icon: 'dialpad',
@@ -78,45 +70,36 @@ const ChoiceForm = ({ draft, cases, onContinue, onOpenDraft }) => {
     label: t(`docTypes.${docType}`),
     description: t(`upload.examples.${docType}`),
   }));
-  const footer = (
-    <>
-      {/* A list's own error may be scrolled out of view. */}
-      {(errors.caseChoice || errors.docType) && (
-        <AppText variant="secondaryStrong" color="error" isCentered>
-          {errors.caseChoice ? t('upload.chooseCase') : t('upload.chooseType')}
-        </AppText>
-      )}
-      <AppButton title={t('common.continue')} onPress={form.submit} />
-    </>
-  );
   return (
-    <FormProvider {...form}>
-      <Screen {...useStepFrame(0)} hasForm footer={footer}>
-        {onOpenDraft && (
-          <>
-            <DiscardGuard isDirty={Boolean(dirtyFields.caseNumber)} />
-            <DraftList excludedName={draft.name} onOpenDraft={onOpenDraft} />
-            <RequestList
-              caseNumber={draft.caseNumber}
-              onOpenDraft={onOpenDraft}
-            />
-          </>
-        )}
-        {cases.length > 0 && (
-          <RadioField
-            name="caseChoice"
-            label={t('upload.caseQuestion')}
-            options={caseOptions}
+    <FormScreen
+      {...useStepFrame(0)}
+      form={form}
+      submitTitle={t('common.continue')}
+    >
+      {onOpenDraft && (
+        <>
+          <DiscardGuard isDirty={Boolean(dirtyFields.caseNumber)} />
+          <DraftList excludedName={draft.name} onOpenDraft={onOpenDraft} />
+          <RequestList
+            caseNumber={draft.caseNumber}
+            onOpenDraft={onOpenDraft}
           />
-        )}
-        {form.watch('caseChoice') === TYPED_CASE && <CaseNumberField />}
+        </>
+      )}
+      {cases.length > 0 && (
         <RadioField
-          name="docType"
-          label={t('upload.typeQuestion')}
-          options={docTypeOptions}
+          name="caseChoice"
+          label={t('fields.caseQuestion')}
+          options={caseOptions}
         />
-      </Screen>
-    </FormProvider>
+      )}
+      {form.watch('caseChoice') === TYPED_CASE && <CaseNumberField />}
+      <RadioField
+        name="docType"
+        label={t('upload.typeQuestion')}
+        options={docTypeOptions}
+      />
+    </FormScreen>
   );
 };
 

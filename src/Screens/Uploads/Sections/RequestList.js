@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../Components/AppText';
-import { RowCard } from '../../../Components/Card';
-import { Column } from '../../../Components/Layout';
+import { LabeledCard } from '../../../Components/LabeledCard';
 import { ListRow } from '../../../Components/ListRow';
 import { useAllDrafts } from '../../../Hooks/drafts';
 import { useTasks } from '../../../Hooks/tasks';
@@ -22,28 +21,23 @@ export const RequestList = ({ caseNumber, onOpenDraft }) => {
   );
   return (
     requests.length > 0 && (
-      <Column gap="sm">
-        <AppText variant="label" isHeading>
-          {t('upload.requests.title')}
-        </AppText>
-        <RowCard>
-          {requests.map(task => (
-            <ListRow
-              key={task.id}
-              {...getSubmissionAppearance(task)}
-              title={getSubmissionTitle(task)}
-              subtitle={getCaseSummary(task.caseNumber, [task])}
-              onPress={() => onOpenDraft(findOrCreateDraft(allDrafts, task))}
-            >
-              <AppText variant="label" color="warning">
-                {t('upload.requests.due', {
-                  date: formatShortDate(task.dueDate),
-                })}
-              </AppText>
-            </ListRow>
-          ))}
-        </RowCard>
-      </Column>
+      <LabeledCard label={t('upload.requests.title')}>
+        {requests.map(task => (
+          <ListRow
+            key={task.id}
+            {...getSubmissionAppearance(task)}
+            title={getSubmissionTitle(task)}
+            subtitle={getCaseSummary(task.caseNumber, [task])}
+            onPress={() => onOpenDraft(findOrCreateDraft(allDrafts, task))}
+          >
+            <AppText variant="label" color="warning">
+              {t('upload.requests.due', {
+                date: formatShortDate(task.dueDate),
+              })}
+            </AppText>
+          </ListRow>
+        ))}
+      </LabeledCard>
     )
   );
 };

@@ -4,6 +4,8 @@ import { useSelector } from 'react-redux';
 import { Column } from '../../../Components/Layout';
 import { ListRow } from '../../../Components/ListRow';
 import { Notice } from '../../../Components/Notice';
+import { ConnectionBanner } from '../../../Components/States/QueryStatus';
+import { useIsConnected } from '../../../Hooks/queries';
 import { ROUTES } from '../../../Navigation/routes';
 import { selectUnsentItems } from '../../../Redux/queueSlice';
 import { getCaseNumberLabel } from '../../../Utils/cases';
@@ -13,22 +15,27 @@ import {
   getSubmissionTitle,
 } from '../../../Utils/submissions';
 
-/** Lists what has not been sent yet. It renders nothing while the queue is empty. */
-export const QueueBanner = () => {
+const QueueBanner = ({ submissions, isConnected }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const submissions = useSelector(selectUnsentItems).map(describeQueueItem);
-  if (submissions.length === 0) {
-    return null;
-  }
+
   const needsAction = submissions.some(
     ({ error }) => error && !error.isTransient,
   );
+  const count = submissions.length;
+  const waitingIcon = isConnected
+    ? 'cloud-upload-outline'
+    : 'cloud-off-outline';
   return (
     <Notice
       tone={needsAction ? 'error' : 'warning'}
-      icon={needsAction ? undefined : 'cloud-upload-outline'}
-      title={t('queueBanner.title', { count: submissions.length })}
+      icon={needsAction ? undefined : waitingIcon}
+      isAnnounced={!isConnected}
+      title={
+        isConnected
+          ? t('queueBanner.title', { count })
+          : t('queueBanner.offlineTitle', { count })
+      }
       message={
         needsAction ? t('queueBanner.needsAction') : t('queueBanner.waiting')
       }
@@ -49,5 +56,22 @@ export const QueueBanner = () => {
         ))}
       </Column>
     </Notice>
+  );
+};
+
+/** Says what has not been sent yet, and why the data may be old. Offline, one banner says both. */
+export const HomeBanners = ({ casesQuery }) => {
+  const isConnected = useIsConnected();
+  const submissions = useSelector(selectUnsentItems).map(describeQueueItem);
+  const hasSubmissions = submissions.length > 0;
+  return (
+    <>
+      {casesQuery.data && (isConnected || !hasSubmissions) && (
+        <ConnectionBanner query={casesQuery} />
+      )}
+      {hasSubmissions && (
+        <QueueBanner submissions={submissions} isConnected={isConnected} />
+      )}
+    </>
   );
 };
