@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  blockRequests,
   getCard,
   getChannelSwitch,
   getUnreadCard,
@@ -8,6 +7,7 @@ import {
   openAlerts,
   sendLetter,
 } from './support/notices';
+import { blockRequests } from './support/requests';
 import { expect, test } from './support/test';
 
 const LETTER_ALERT = 'You have a new letter';

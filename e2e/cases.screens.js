@@ -1,12 +1,14 @@
 import { HOUSEHOLDS } from '../dev/fixtures/households';
-import {
-  openCase,
-  submitAnswers,
-  submitClaim,
-  submitLink,
-} from './support/cases';
+import { dismissPrompts } from './support/accountSteps';
+import { openCase } from './support/cases';
 import { copyCases, createRepresentedHousehold } from './support/households';
-import { buildSnapCase, expect, test } from './support/test';
+import {
+  holdRequests,
+  captureLoadingAndError,
+  editResponses,
+  restoreRequests,
+} from './support/requests';
+import { expect, test } from './support/test';
 
 test('shows a household with several cases', async ({
   app,
@@ -28,6 +30,7 @@ test('shows a household with several cases', async ({
     'representative',
   );
   await app.signIn(account);
+  await dismissPrompts(app);
   await app.expectText('tasks.document.pay_stub');
   await capture('home-content');
   await app.tap('tasks.interview');
@@ -72,6 +75,10 @@ test('shows overdue, denied and closed cases', async ({
   await app.signIn(account);
   await app.expectText('tasks.overdueAdvice.renewal');
   await capture('home-overdue');
+  await app.tap('tasks.renewal', { program: 'SNAP' });
+  await app.expectText('renewal.overdueTitle');
+  await capture('renew-overdue');
+  await app.goBack();
   await app.openTile('cases');
   await app.expectText('cases.own');
   await capture('cases-ended');
@@ -88,64 +95,6 @@ test('shows overdue, denied and closed cases', async ({
   }
 });
 
-test('shows the path from a limited account to full access', async ({
-  app,
-  backend,
-  capture,
-}) => {
-  const [account, household] = await Promise.all([
-    backend.createLimitedAccount(),
-    backend.createHousehold({ cases: [buildSnapCase()] }),
-  ]);
-  await app.signIn(account);
-  await expect(app.getButton('cases.link')).toBeVisible();
-  await capture('home-limited');
-  await app.openTile('cases');
-  await app.expectText('cases.emptyTitle');
-  await capture('cases-empty');
-  await app.getButton('cases.link').first().click();
-  await app.fill('fields.caseNumber', '1043829170');
-  await app.tap('linkCase.submit');
-  await app.expectText('fieldErrors.not_edg_number');
-  await capture('link-errors');
-  await submitLink(app, household);
-  await app.expectText('caseDetail.upgradeTitle');
-  await expect(app.getText(app.t('linkCase.linked'))).toBeHidden();
-  await capture('case-limited');
-  await app.tap('upgradeCard.action');
-  await app.tap('upgrade.noSsn');
-  await capture('upgrade-details');
-  await submitClaim(app, household.caseNumbers[0], household.holder);
-  await app.tap('upgrade.submit');
-  await app.expectText('fieldErrors.choice_required');
-  await capture('upgrade-questions');
-  await submitAnswers(app, household.holder.answers);
-  await app.expectText('caseDetail.household');
-});
-
-test('shows a mismatch and then the upgrade lock', async ({
-  app,
-  backend,
-  capture,
-}) => {
-  const submitWrongClaim = async () => {
-    await submitClaim(app, String(Date.now()).slice(-9), {
-      dateOfBirth: '1980-01-01',
-      ssnLast4: '0000',
-    });
-    await expect(app.page.locator('[aria-busy=true]')).toHaveCount(0);
-  };
-  await app.signIn(await backend.createLimitedAccount());
-  await app.tap('upgradeCard.action');
-  await submitWrongClaim();
-  await app.expectText('errors.identity_mismatch');
-  await capture('upgrade-mismatch');
-  await submitWrongClaim();
-  await submitWrongClaim();
-  await app.expectText('upgrade.lockedTitle');
-  await capture('upgrade-locked');
-});
-
 test('shows cases while loading, unreachable, stale and offline', async ({
   app,
   backend,
@@ -159,6 +108,9 @@ test('shows cases while loading, unreachable, stale and offline', async ({
   );
   await app.signIn(account);
   await capture('home-loading');
+  await app.openTile('cases');
+  await capture('cases-loading');
+  await app.goBack();
   startOutage();
   await app.expectText('states.unreachableTitle');
   await capture('home-unreachable');
@@ -180,18 +132,60 @@ test('shows cases while loading, unreachable, stale and offline', async ({
   await app.expectText('states.agencyDownTitle');
   await capture('cases-agency-down');
   await app.goBack();
+  await capture('home-agency-down');
   await app.setOffline(true);
   await app.expectText('states.offlineTitle');
   await capture('home-offline');
+  await app.openTile('cases');
+  await capture('cases-offline');
+  await openCase(app, account.caseNumber);
+  await app.expectText('caseDetail.household');
+  await capture('case-offline');
 });
 
-test('shows Welcome, and Help without signing in', async ({ app, capture }) => {
-  await app.open();
-  await app.expectText('welcome.tagline');
-  await capture('welcome');
-  await app.tap('welcome.help');
-  await app.tap('help.questions.hearing.question');
-  await app.tap('help.privacy.shares.question');
-  await app.expectText('help.questions.hearing.answer');
-  await capture('help-content');
+test('shows the states of Case history', async ({
+  app,
+  backend,
+  capture,
+  page,
+}) => {
+  const account = await backend.createHolderAccount();
+  const path = `/cases/${account.caseNumber}/history`;
+  const failRequests = await holdRequests(page, path);
+  await app.signIn(account);
+  await app.tap('programs.long.SNAP');
+  await app.tap('history.title');
+  await captureLoadingAndError({ app, capture }, 'history', failRequests);
+  await app.setOffline(true);
+  await editResponses(page, path, history => ({ ...history, items: [] }));
+  await app.setOffline(false);
+  await app.expectText('history.emptyTitle');
+  await capture('history-empty');
+});
+
+test('shows an interview and a case that were removed while open', async ({
+  app,
+  backend,
+  capture,
+}) => {
+  const account = await backend.createHolderAccount(
+    copyCases(HOUSEHOLDS.marisol),
+  );
+  const [, , tanfNumber] = account.household.caseNumbers;
+  await app.signIn(account);
+  await app.openTile('cases');
+  await openCase(app, tanfNumber);
+  await app.tap('tasks.interview');
+  await backend.callApi(
+    'DELETE',
+    `/cases/${tanfNumber}`,
+    undefined,
+    account.token,
+  );
+  await restoreRequests(app);
+  await app.expectText('interview.noneTitle');
+  await capture('interview-none');
+  await app.goBack();
+  await app.expectText('caseDetail.missingTitle');
+  await capture('case-missing');
 });

@@ -1,7 +1,10 @@
 import { HOUSEHOLDS } from '../dev/fixtures/households';
+import { dismissPrompts } from './support/accountSteps';
 import { openCase } from './support/cases';
 import { copyCases, createRepresentedHousehold } from './support/households';
-import { expect, getDate, test } from './support/test';
+import { blockRequests, restoreRequests } from './support/requests';
+import { buildSnapCase, expect, getDate, test } from './support/test';
+import { takePhotos } from './support/uploads';
 
 test('Home shows each of several amounts', async ({
   app,
@@ -18,6 +21,9 @@ test('Home shows each of several amounts', async ({
   await app.getButton('programs.long.TANF').click();
   await app.expectText('renewal.submittedTitle');
   await capture('case-renewal-submitted');
+  await app.tap('tasks.renewal', { program: 'TANF' });
+  await app.expectText('renewal.waysTitle');
+  await capture('renew-submitted');
 });
 
 test('Home shows health coverage without an amount', async ({
@@ -95,4 +101,31 @@ test('Home offers Link a case to a full account without cases', async ({
   await app.signIn(account);
   await app.expectText('cases.emptyTitle');
   await capture('home-no-cases');
+});
+
+test('Home shows tasks that are unavailable, overdue or waiting to be sent', async ({
+  app,
+  backend,
+  capture,
+  page,
+}) => {
+  const requests = [
+    { id: 'income', docType: 'pay_stub', dueDate: getDate(4) },
+    { id: 'address', docType: 'residency', dueDate: getDate(-2) },
+  ];
+  await blockRequests(page, '/tasks');
+  await app.signIn(
+    await backend.createHolderAccount([buildSnapCase({ requests })]),
+  );
+  await dismissPrompts(app);
+  await app.expectText('tasks.unavailable');
+  await capture('home-tasks-unavailable');
+  await restoreRequests(app);
+  await app.tap('tasks.document.pay_stub');
+  await app.setOffline(true);
+  await takePhotos(app, 1);
+  await app.tap('upload.send', { count: 1 });
+  await app.tap('common.done');
+  await app.expectText('tasks.overdueAdvice.document');
+  await capture('home-tasks-waiting');
 });

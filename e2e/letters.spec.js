@@ -94,6 +94,23 @@ test('leaves a letter unread while offline, and loads it on reconnect', async ({
   await expect(getFirstPageLabel(app)).toBeVisible();
 });
 
+test('lists letters offline without an earlier visit', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const account = await backend.createHolderAccount();
+  await sendLetter(backend, account, { title: TITLE });
+  const lettersResponse = page.waitForResponse('**/api/letters');
+  await app.signIn(account);
+  await (await lettersResponse).finished();
+  await app.setOffline(true);
+
+  await app.openTile('letters');
+
+  await expect(getUnreadCard(app, TITLE)).toBeVisible();
+});
+
 test('explains an information request and links its task', async ({
   app,
   backend,

@@ -1,5 +1,5 @@
+import { DAY_MS } from '../src/Utils/durations';
 import {
-  blockRequests,
   createRepresentativeAccount,
   getCard,
   getChannelSwitch,
@@ -8,13 +8,17 @@ import {
   openPaperless,
   sendLetter,
 } from './support/notices';
-import { holdRequests } from './support/requests';
+import {
+  captureLoadingAndError,
+  editResponses,
+  holdRequests,
+  restoreRequests,
+} from './support/requests';
 import { buildSnapCase, expect, getDate, test } from './support/test';
 
 const REQUEST_TITLE = 'Request for information';
 const RENEWAL_TITLE = 'It is time to renew your benefits';
 const DECISION_TITLE = 'Notice of case action';
-const DAY_MS = 86_400_000;
 
 const createAccountWithLetters = async backend => {
   const account = await backend.createHolderAccount([
@@ -39,24 +43,6 @@ const createAccountWithLetters = async backend => {
     requestId: request.id,
   });
   return account;
-};
-
-/** Changes the JSON of each real response of the API path. */
-const editResponses = (page, path, editJson) =>
-  page.route(`**/api${path}`, async route => {
-    const { authorization } = route.request().headers();
-    const response = await fetch(process.env.API_URL + path, {
-      headers: { authorization },
-    });
-    await route.fulfill({ json: editJson(await response.json()) });
-  });
-
-const captureLoadingAndError = async ({ app, capture }, name, failRequests) => {
-  await expect(app.page.getByRole('progressbar')).toBeVisible();
-  await capture(`${name}-loading`);
-  failRequests();
-  await app.expectText('states.errorTitle');
-  await capture(`${name}-error`);
 };
 
 test('shows Letters and the Letter viewer', async ({
@@ -156,6 +142,10 @@ test('shows Paperless and Alert settings', async ({
   await app.tap('alertPreferences.title');
   await app.expectText('channels.noContact.email');
   await capture('alert-preferences');
+  await app.setOffline(true);
+  await app.expectText('states.offlineTitle');
+  await capture('alert-preferences-offline');
+  await app.setOffline(false);
   await getChannelSwitch(app, 'new_letter', 'sms').click();
   await app.expectText('alertPreferences.endPaperless.message');
   await capture('alert-preferences-end-paperless');
@@ -177,20 +167,25 @@ test('shows the loading and error states of the lists', async ({
 }) => {
   const failLetters = await holdRequests(page, '/letters');
   const failAlerts = await holdRequests(page, '/alerts');
-  await blockRequests(page, '/alert-preferences');
+  const failPreferences = await holdRequests(page, '/alert-preferences');
   await app.signIn(await createRepresentativeAccount(backend));
   await openAlerts(app);
   await captureLoadingAndError({ app, capture }, 'alerts', failAlerts);
   await app.tap('alertPreferences.title');
-  await app.expectText('states.unreachableTitle');
-  await capture('alert-preferences-offline');
+  await captureLoadingAndError(
+    { app, capture },
+    'alert-preferences',
+    failPreferences,
+  );
   await app.goBack();
   await app.goBack();
   await app.openTile('letters');
   await captureLoadingAndError({ app, capture }, 'letters', failLetters);
 
-  await page.unroute('**/api/alert-preferences');
   await app.tap('paperless.off.title');
+  await app.expectText('states.errorTitle');
+  await capture('paperless-error');
+  await restoreRequests(app);
   await app.expectText('paperless.blockers.ownCase.title');
   await capture('paperless-needs-case');
 });
@@ -204,4 +199,26 @@ test('shows a limited user the upgrade card for letters', async ({
   await app.openTile('letters');
   await app.expectText('letters.upgradeTitle');
   await capture('letters-limited');
+  await app.goBack();
+  await app.openTile('settings');
+  await app.tap('settings.paperless');
+  await app.expectText('paperless.upgradeTitle');
+  await capture('paperless-limited');
+});
+
+test('shows Paperless without a contact, and the toast of a new alert', async ({
+  app,
+  backend,
+  capture,
+  page,
+}) => {
+  const account = await backend.createHolderAccount();
+  await editResponses(page, '/me', user => ({ ...user, phones: [] }));
+  await app.signIn(account);
+  await openPaperless(app);
+  await sendLetter(backend, account, { title: DECISION_TITLE });
+  await app.expectText('alerts.arrived', { count: 1 });
+  await capture('toast', { showsToast: true });
+  await app.expectText('paperless.blockers.contact.title');
+  await capture('paperless-needs-contact');
 });

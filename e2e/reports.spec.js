@@ -68,12 +68,12 @@ test('keeps a draft across a restart', async ({ app, backend, page }) => {
   await openReportForm(app, await backend.createHolderAccount(), 'job');
   await app.fill('report.job.employer', 'Peña Roofing');
   await app.goBack();
-  await app.expectText('report.drafts.title');
+  await app.expectText('drafts.title');
 
   await page.reload();
 
   await app.openTile('report');
-  await app.tap('report.drafts.resume');
+  await app.tap('reportCategories.job');
   await expect(app.getField('report.job.employer')).toHaveValue('Peña Roofing');
 });
 
@@ -160,7 +160,7 @@ test('moves a report to another case during review', async ({
   await app.fill('report.phone.number', '+1 (512) 555-0142');
   await app.tap('report.review');
 
-  await app.tap('report.changeCase');
+  await app.tap('reportCategories.phone');
   await app.choose('programs.long.TANF');
   await app.tap('report.submit');
 
@@ -201,5 +201,5 @@ test('points to a missing choice, which cannot take the focus', async ({
 
   await app.tap('report.review');
 
-  await app.expectText('report.missingChoice');
+  await app.expectText('fields.missingChoice');
 });

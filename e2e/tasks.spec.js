@@ -1,4 +1,4 @@
-import { MINUTE_MS } from './support/accountSteps';
+import { DAY_MS } from '../src/Utils/durations';
 import { buildSnapCase, expect, getDate, test } from './support/test';
 
 const getPayStubTask = app => app.getButton('tasks.document.pay_stub');
@@ -81,7 +81,7 @@ test('days left stay right offline two days later', async ({
   await page.clock.runFor(2000);
   await app.setOffline(true);
 
-  await page.clock.fastForward(2 * 24 * 60 * MINUTE_MS);
+  await page.clock.fastForward(2 * DAY_MS);
   await app.tap('deviceUnlock.action');
 
   await expect(getPayStubTask(app)).toContainText('in 3 days');
@@ -93,7 +93,7 @@ test("Home's requests run in parallel after sign-in", async ({
   page,
 }) => {
   const pendingPaths = [];
-  await page.route(/\/api\/(cases|tasks|alerts)(\?|$)/, route =>
+  await page.route(/\/api\/(cases|tasks|alerts|letters)(\?|$)/, route =>
     pendingPaths.push(new URL(route.request().url()).pathname),
   );
 
@@ -101,7 +101,7 @@ test("Home's requests run in parallel after sign-in", async ({
 
   await expect
     .poll(() => [...new Set(pendingPaths)].sort())
-    .toEqual(['/api/alerts', '/api/cases', '/api/tasks']);
+    .toEqual(['/api/alerts', '/api/cases', '/api/letters', '/api/tasks']);
 });
 
 test('an unchanged refresh of the cases gets a 304', async ({

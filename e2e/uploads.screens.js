@@ -1,10 +1,15 @@
+import {
+  captureLoadingAndError,
+  holdRequests,
+  restoreRequests,
+} from './support/requests';
 import { buildSnapCase, expect, getDate, test } from './support/test';
 import {
   expectSentOnce,
   openSubmittedFiles,
-  routeUploadPosts,
   sendOnePage,
   signInAsHolder,
+  startUpload,
   takePhotos,
   UPLOADS_URL,
 } from './support/uploads';
@@ -28,7 +33,7 @@ test('shows the steps of an upload and its receipt', async ({
   await app.signIn(account);
   await app.openTile('upload');
   await app.tap('common.continue');
-  await app.expectText('upload.chooseCase');
+  await app.expectText('fields.missingChoice');
   await capture('upload-choose-errors');
   await app.choose('programs.long.SNAP');
   await app.choose('docTypes.pay_stub');
@@ -43,6 +48,10 @@ test('shows the steps of an upload and its receipt', async ({
   await app.configureDevice('permission.camera', 'granted');
   await takePhotos(app, 3);
   await capture('upload-photos');
+  await app.tap('upload.removePage', { number: 3 });
+  await app.expectText('upload.removeMessage');
+  await capture('upload-remove-page');
+  await app.tap('common.cancel');
   await app.tap('upload.openPage', { number: 2 });
   await expectPageImage(app, 2);
   await capture('upload-page');
@@ -52,8 +61,12 @@ test('shows the steps of an upload and its receipt', async ({
   await app.goBack();
   await app.goBack();
   await app.openTile('upload');
-  await app.expectText('upload.drafts.title');
+  await app.expectText('drafts.title');
   await capture('upload-choose');
+  await app.tap('drafts.delete', { title: '' });
+  await app.expectText('upload.deleteDraftMessage');
+  await capture('upload-delete-draft');
+  await app.tap('common.cancel');
 
   await app.tap('docTypes.pay_stub');
   await app.tap('upload.send', { count: 3 });
@@ -68,61 +81,9 @@ test('shows the steps of an upload and its receipt', async ({
   await app.tap('receipt.viewPages', { count: 3 });
   await expectPageImage(app, 1);
   await capture('upload-pages');
-  await page.route('**/pages/2', route => route.abort());
+  const failRequests = await holdRequests(page, '/uploads/*/pages/2');
   await app.tap('pageViewer.next');
-  await app.expectText('states.unreachableTitle');
-  await capture('upload-pages-error');
-});
-
-test('shows an upload that is waiting, sending or failed', async ({
-  app,
-  page,
-  backend,
-  capture,
-}) => {
-  await signInAsHolder(app, backend);
-  await app.setOffline(true);
-  await sendOnePage(app);
-  await app.expectText('receipt.queuedTitles.queued');
-  await capture('receipt-queued');
-  await app.tap('common.done');
-  await app.expectText('queueBanner.waiting');
-  await capture('home-queue-waiting');
-  await app.tap('docTypes.pay_stub');
-
-  const heldRoutes = [];
-  await routeUploadPosts(page, route => heldRoutes.push(route));
-  await app.setOffline(false);
-  await app.expectText('receipt.keepOpen');
-  await capture('receipt-sending');
-  const retryAt = new Date(Date.now() + 3_600_000).toISOString();
-  await heldRoutes[0].fulfill({
-    status: 429,
-    json: { code: 'daily_limit_reached', retryAt },
-  });
-  await app.expectText('receipt.queuedTitles.retrying');
-  await capture('receipt-retrying');
-
-  const retryWithResponse = async (status, json) => {
-    await routeUploadPosts(page, route => route.fulfill({ status, json }));
-    await app.tap('common.retry');
-  };
-  await retryWithResponse(422, {
-    code: 'invalid_fields',
-    fields: { pages: 'corrupt_jpeg' },
-  });
-  await app.expectText('receipt.failures.pages');
-  await capture('receipt-invalid');
-  await app.tap('receipt.discard');
-  await app.expectText('receipt.discardMessage');
-  await capture('receipt-discard');
-  await app.tap('common.cancel');
-  await retryWithResponse(409, { code: 'idempotency_conflict' });
-  await app.expectText('receipt.conflict');
-  await capture('receipt-conflict');
-  await app.goBack();
-  await app.expectText('queueBanner.needsAction');
-  await capture('home-queue-failed');
+  await captureLoadingAndError({ app, capture }, 'upload-pages', failRequests);
 });
 
 test("shows a limited user's files and an agency refusal", async ({
@@ -141,8 +102,7 @@ test("shows a limited user's files and an agency refusal", async ({
   await Promise.all(heldRoutes.map(route => route.abort()));
   await app.expectText('states.unreachableTitle');
   await capture('uploads-error');
-  await page.unroute(UPLOADS_URL);
-  await app.tap('common.retry');
+  await restoreRequests(app);
   await app.expectText('uploads.emptyTitle');
   await capture('uploads-empty');
 
@@ -200,29 +160,11 @@ test('shows the files of a case, and those of other senders', async ({
   await capture('uploads-offline');
 });
 
-test("hides the pages and the number of a spouse's upload", async ({
-  app,
-  page,
-  backend,
-  capture,
-}) => {
-  const holder = await backend.createHolderAccount();
-  const spouse = await backend.createLimitedAccount();
-  await backend.upgradeAccount(
-    spouse.token,
-    holder.household.spouse,
-    holder.caseNumber,
-  );
-  await app.signIn(holder);
-  await sendOnePage(app);
-  await app.expectText('receipt.keepAsProof');
-  await page.evaluate(() => localStorage.clear());
-
-  await app.signIn(spouse);
-  await openSubmittedFiles(app);
-  await app.tap('docTypes.pay_stub');
-
-  await app.expectText('receipt.notSender');
-  await expect(app.getButton('receipt.share')).toBeHidden();
-  await capture('receipt-other-sender');
+test('shows the page limit', async ({ app, backend, capture }) => {
+  await signInAsHolder(app, backend);
+  await startUpload(app);
+  await takePhotos(app, 10);
+  await app.tap('upload.takePhoto');
+  await app.expectText('errors.page_limit');
+  await capture('upload-page-limit');
 });

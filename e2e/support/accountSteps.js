@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
+import { MINUTE_MS } from '../../src/Utils/durations';
 
 export const NEW_PASSWORD = 'Another#Horse8';
-export const MINUTE_MS = 60_000;
 
 export const fillRegistration = async (app, account) => {
   await app.fill('fields.username', account.username);
@@ -56,4 +56,12 @@ export const waitForVerifier = page =>
 export const waitForTimeout = async (app, idleMs = 16 * MINUTE_MS) => {
   await app.page.clock.fastForward(idleMs);
   await app.expectText('signIn.endReasons.timeout');
+};
+
+/** Declines Home's offer of device unlock, and then its prompt to verify the email. */
+export const dismissPrompts = async app => {
+  for (const titleKey of ['prompts.unlockTitle', 'prompts.emailTitle']) {
+    await app.expectText(titleKey);
+    await app.tap('prompts.notNow');
+  }
 };

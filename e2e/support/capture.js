@@ -21,6 +21,20 @@ const listAccessibilityViolations = async page => {
     );
 };
 
+/** Runs in the page. Returns the names of the visible controls that are under 48 dp wide or high. */
+const listSmallTargets = () =>
+  [
+    ...document.querySelectorAll(
+      'button, input, [role=radio], [role=switch], [role=checkbox]',
+    ),
+  ]
+    .filter(
+      control =>
+        control.checkVisibility() && !control.closest('[aria-hidden=true]'),
+    )
+    .filter(control => Math.min(control.offsetWidth, control.offsetHeight) < 48)
+    .map(control => control.ariaLabel ?? control.textContent);
+
 /** Runs in the page. Returns the height that the visible screen's scroll view hides. */
 const measureHiddenHeight = () =>
   Math.max(
@@ -40,7 +54,7 @@ const HIDDEN_TOAST_STYLE =
 const MAX_SCREENSHOT_HEIGHT = 3200;
 
 // The viewport grows to the content, so that the picture shows what the user would scroll to.
-const saveScreenshot = async (page, filePath) => {
+const saveScreenshot = async (page, filePath, showsToast) => {
   const viewport = page.viewportSize();
   // An open sheet keeps the position that it measured, so the viewport must not change under it.
   const hasSheet = (await page.getByRole('dialog').count()) > 0;
@@ -57,7 +71,7 @@ const saveScreenshot = async (page, filePath) => {
         const image = await page.screenshot({
           path: filePath,
           animations: 'disabled',
-          style: HIDDEN_TOAST_STYLE,
+          style: showsToast ? undefined : HIDDEN_TOAST_STYLE,
         });
         const isStable = previousImage?.equals(image);
         previousImage = image;
@@ -69,16 +83,28 @@ const saveScreenshot = async (page, filePath) => {
   await page.setViewportSize(viewport);
 };
 
-/** Checks the current state with axe and, in a screenshot project, saves it as <project>/<name>.png. */
-export const captureState = async (page, testInfo, name) => {
+/** Checks the current state with axe and for small touch targets and, in a screenshot project, saves it as <project>/<name>.png. */
+export const captureState = async (
+  page,
+  testInfo,
+  name,
+  { showsToast } = {},
+) => {
   await page.evaluate(() => document.fonts.ready);
   if (testInfo.project.metadata.savesScreenshots) {
     await saveScreenshot(
       page,
       path.join(SCREENSHOT_DIRECTORY, testInfo.project.name, `${name}.png`),
+      showsToast,
     );
   }
   expect
     .soft(await listAccessibilityViolations(page), `axe findings on ${name}`)
+    .toEqual([]);
+  expect
+    .soft(
+      await page.evaluate(listSmallTargets),
+      `small touch targets on ${name}`,
+    )
     .toEqual([]);
 };

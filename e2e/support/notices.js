@@ -60,7 +60,3 @@ export const createRepresentativeAccount = async backend => {
   );
   return { ...account, caseNumber };
 };
-
-/** Makes every request to the API path fail as if the phone had no data. */
-export const blockRequests = (page, path) =>
-  page.route(`**/api${path}`, route => route.abort());

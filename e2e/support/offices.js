@@ -1,4 +1,4 @@
-export const NEAREST_OFFICE_NAME = 'Sample Benefits Office, East';
+const NEAREST_OFFICE_NAME = 'Sample Benefits Office, East';
 
 /** Opens the office finder signed out. deviceSettings are `fake.*` values that apply from launch. */
 export const openOffices = async (app, deviceSettings = {}) => {

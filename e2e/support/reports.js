@@ -14,7 +14,7 @@ export const openReportForm = async (app, account, category) => {
   await chooseCategory(app, category);
 };
 
-export const selectOption = async (app, fieldKey, optionKey) => {
+const selectOption = async (app, fieldKey, optionKey) => {
   await app.tap(fieldKey);
   await app.choose(optionKey);
 };

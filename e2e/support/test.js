@@ -63,6 +63,8 @@ export const test = baseTest.extend({
   },
 
   capture: async ({ page }, provide, testInfo) => {
-    await provide(name => captureState(page, testInfo, name));
+    await provide((name, options) =>
+      captureState(page, testInfo, name, options),
+    );
   },
 });
