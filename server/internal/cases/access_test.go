@@ -91,6 +91,16 @@ func TestLink_GivesALimitedUserNoCaseData(t *testing.T) {
 	assert.Equal(t, httpapi.CaseList{Items: []httpapi.Case{{CaseNumber: caseNumber, Role: "self"}}}, limited.ListCases())
 }
 
+func TestLink_ByALimitedUserKeepsTheHoldersCaseFresh(t *testing.T) {
+	t.Parallel()
+	env := testenv.New(t)
+	holder, household := env.CreateCaseHolder()
+
+	env.CreateLimitedUser().LinkCase(household, 0, "self").RequireStatus(http.StatusCreated)
+
+	assert.False(t, holder.ListCases().Stale)
+}
+
 func TestLink_CorrectsTheRoleOfAnUnverifiedLink(t *testing.T) {
 	t.Parallel()
 	env := testenv.New(t)

@@ -75,6 +75,10 @@ func (s *Service) LinkCase(ctx context.Context, principal session.Principal, req
 		if err := s.upsertLink(tx, principal.UserID, caseNumber, request.Role); err != nil {
 			return err
 		}
+		// Without a lookup, storeRecords would flag the case as failed to sync for everyone who sees it.
+		if !principal.HasFullAccess() {
+			return nil
+		}
 		return s.storeRecords(tx, []string{caseNumber}, records)
 	})
 }
