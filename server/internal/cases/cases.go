@@ -43,9 +43,13 @@ type Case struct {
 // GetHolderName returns the holder's first name and last initial.
 func (c Case) GetHolderName() string {
 	for _, member := range c.Members {
-		if member.Relationship == agency.HolderRelationship {
-			return member.FirstName + " " + member.LastInitial + "."
+		if member.Relationship != agency.HolderRelationship {
+			continue
 		}
+		if member.LastInitial == "" {
+			return member.FirstName
+		}
+		return member.FirstName + " " + member.LastInitial + "."
 	}
 	return ""
 }
