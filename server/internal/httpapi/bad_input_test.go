@@ -9,6 +9,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/assert"
 
+	"bluebonnetbenefits.org/server/internal/httpapi"
 	"bluebonnetbenefits.org/server/internal/testenv"
 )
 
@@ -39,6 +40,16 @@ func TestBadInput_RefusesInvalidProperties(t *testing.T) {
 			}
 		}
 	})
+}
+
+// encoding/json matches property names regardless of case, while the schema does not.
+func TestBadInput_DoesNotReadAPropertyThatTheSchemaDidNotCheck(t *testing.T) {
+	t.Parallel()
+	client := testenv.New(t).CreateLimitedUser()
+
+	user := testenv.Decode[httpapi.User](client.SendJSON(http.MethodPatch, "/me", testenv.JSON{"LANGUAGE": "fr"}), http.StatusOK)
+
+	assert.Equal(t, client.User.Language, user.Language)
 }
 
 // listInvalidValues returns JSON texts that violate schema or that no property may have.
