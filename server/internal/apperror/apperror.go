@@ -40,9 +40,10 @@ func (e *Error) Error() string { return e.Code + ": " + e.Message }
 
 // Errors that several packages return.
 var (
-	ErrNotFound          = New(NotFound, "not_found", "resource not found")
-	ErrUpgradeRequired   = New(Forbidden, "upgrade_required", "accessLevel must be full")
-	ErrAgencyUnavailable = New(Unavailable, "agency_unavailable", "agency request failed")
+	ErrNotFound           = New(NotFound, "not_found", "resource not found")
+	ErrUpgradeRequired    = New(Forbidden, "upgrade_required", "accessLevel must be full")
+	ErrAgencyUnavailable  = New(Unavailable, "agency_unavailable", "agency request failed")
+	ErrStorageUnavailable = New(Unavailable, "storage_unavailable", "blob store request failed")
 )
 
 // New returns an Error without fields.

@@ -3,6 +3,7 @@ package letter
 import (
 	"context"
 	"errors"
+	"log/slog"
 	"time"
 
 	"gorm.io/gorm"
@@ -46,10 +47,13 @@ func (s *Service) storeMissingPDF(ctx context.Context, letterID string) error {
 		return err
 	}
 	// A PDF that the agency lacks is not retried here; each read asks for it again.
-	if _, err := s.downloadPDF(ctx, letterID); !errors.Is(err, apperror.ErrNotFound) {
+	content, err := s.Agency.DownloadLetterPDF(ctx, letterID)
+	if errors.Is(err, agency.ErrNoMatch) {
+		return nil
+	} else if err != nil {
 		return err
 	}
-	return nil
+	return s.storePDF(ctx, letterID, content)
 }
 
 // GetPDF returns the PDF of a letter that the user may see. It downloads one that the blob store lacks.
@@ -63,8 +67,12 @@ func (s *Service) GetPDF(ctx context.Context, principal session.Principal, lette
 		return nil, err
 	}
 	if stored.BlobKey != "" {
-		if content, err := s.Blobs.ReadBlob(ctx, stored.BlobKey); !errors.Is(err, blob.ErrNotFound) {
-			return content, err
+		content, err := s.Blobs.ReadBlob(ctx, stored.BlobKey)
+		if err == nil {
+			return content, nil
+		}
+		if !errors.Is(err, blob.ErrNotFound) {
+			return nil, errors.Join(apperror.ErrStorageUnavailable, err)
 		}
 		if err := db.Delete(&stored).Error; err != nil {
 			return nil, err
@@ -73,6 +81,7 @@ func (s *Service) GetPDF(ctx context.Context, principal session.Principal, lette
 	return s.downloadPDF(ctx, letterID)
 }
 
+// downloadPDF returns the PDF even if its copy cannot be stored; the next read downloads it again.
 func (s *Service) downloadPDF(ctx context.Context, letterID string) ([]byte, error) {
 	content, err := s.Agency.DownloadLetterPDF(ctx, letterID)
 	if errors.Is(err, agency.ErrNoMatch) {
@@ -80,7 +89,10 @@ func (s *Service) downloadPDF(ctx context.Context, letterID string) ([]byte, err
 	} else if err != nil {
 		return nil, err
 	}
-	return content, s.storePDF(ctx, letterID, content)
+	if err := s.storePDF(ctx, letterID, content); err != nil {
+		slog.WarnContext(ctx, "letter PDF not stored", "error", err)
+	}
+	return content, nil
 }
 
 func (s *Service) storePDF(ctx context.Context, letterID string, content []byte) error {

@@ -91,6 +91,27 @@ func TestGetPDF_DownloadsALostBlobAgain(t *testing.T) {
 	assertCompletePDF(t, getPDF(holder, letterID))
 }
 
+func TestGetPDF_ReportsABlobStoreFailureAsUnavailable(t *testing.T) {
+	t.Parallel()
+	env := testenv.New(t)
+	holder, household := env.CreateCaseHolder()
+	letterID := receiveLetter(env, household.CaseNumbers[0])
+
+	env.DisableBlobStore()
+
+	assert.Equal(t, "storage_unavailable", getPDF(holder, letterID).RequireError(http.StatusServiceUnavailable).Code)
+}
+
+func TestGetPDF_ReturnsADownloadThatCouldNotBeStored(t *testing.T) {
+	t.Parallel()
+	env := testenv.New(t)
+	holder, letterID := receiveLetterWithoutPDF(env)
+
+	env.DisableBlobStore()
+
+	assertCompletePDF(t, getPDF(holder, letterID))
+}
+
 func TestCleanup_DeletesOnlyThePDFsOfUnlinkedCases(t *testing.T) {
 	t.Parallel()
 	env := testenv.New(t)

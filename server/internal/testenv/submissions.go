@@ -8,6 +8,7 @@ import (
 	"io/fs"
 	"mime/multipart"
 	"net/http"
+	"os"
 	"path/filepath"
 	"strings"
 	"testing"
@@ -117,11 +118,22 @@ func (e *Env) SetSubmissionStatus(confirmationNo, status string) {
 	e.RunJobs()
 }
 
+// DisableBlobStore makes every read and write of a blob fail, by replacing the blob directory with a file.
+func (e *Env) DisableBlobStore() {
+	e.T.Helper()
+	require.NoError(e.T, os.RemoveAll(e.getBlobDirectory()))
+	require.NoError(e.T, os.WriteFile(e.getBlobDirectory(), nil, 0o600))
+}
+
+func (e *Env) getBlobDirectory() string {
+	return strings.TrimPrefix(e.App.Config.BlobURL, "file://")
+}
+
 // ListBlobFiles returns the path of every file in the blob directory.
 func (e *Env) ListBlobFiles() []string {
 	e.T.Helper()
 	var paths []string
-	require.NoError(e.T, filepath.WalkDir(strings.TrimPrefix(e.App.Config.BlobURL, "file://"), func(path string, entry fs.DirEntry, err error) error {
+	require.NoError(e.T, filepath.WalkDir(e.getBlobDirectory(), func(path string, entry fs.DirEntry, err error) error {
 		if err == nil && !entry.IsDir() {
 			paths = append(paths, path)
 		}

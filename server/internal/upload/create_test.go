@@ -7,7 +7,6 @@ import (
 	"net/http"
 	"os"
 	"slices"
-	"strings"
 	"testing"
 	"time"
 
@@ -146,9 +145,7 @@ func TestCreateUpload_EncryptsPagesAtRest(t *testing.T) {
 func TestCreateUpload_StoresNoRecordWhenTheBlobStoreFails(t *testing.T) {
 	t.Parallel()
 	env := testenv.New(t)
-	blobDirectory := strings.TrimPrefix(env.App.Config.BlobURL, "file://")
-	require.NoError(t, os.Remove(blobDirectory))
-	require.NoError(t, os.WriteFile(blobDirectory, nil, 0o600))
+	env.DisableBlobStore()
 	assert.Equal(t, "storage_unavailable", env.CreateLimitedUser().PostUpload(strangerRequest).RequireError(http.StatusServiceUnavailable).Code)
 	assert.Zero(t, env.CountRows("uploads", "true"))
 }

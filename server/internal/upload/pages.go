@@ -18,8 +18,6 @@ const orphanDelay = time.Hour
 // deleteOrphanedPagesJob deletes pages unless their upload exists.
 const deleteOrphanedPagesJob outbox.Kind[storedPages] = "uploads.delete_orphaned_pages"
 
-var errStorageUnavailable = apperror.New(apperror.Unavailable, "storage_unavailable", "blob store request failed")
-
 type storedPages struct {
 	UploadID uuid.UUID `json:"uploadId"`
 	BlobKeys []string  `json:"blobKeys"`
@@ -34,7 +32,7 @@ func (s *Service) writePages(ctx context.Context, upload *Upload, pages [][]byte
 	}
 	for index, key := range keys {
 		if err := s.blobs.WriteBlob(ctx, key, pages[index]); err != nil {
-			return errors.Join(errStorageUnavailable, err)
+			return errors.Join(apperror.ErrStorageUnavailable, err)
 		}
 	}
 	return nil
@@ -68,7 +66,7 @@ func (s *Service) ReadPage(ctx context.Context, userID, uploadID uuid.UUID, page
 	}
 	page, err := s.blobs.ReadBlob(ctx, keys[pageNumber-1])
 	if err != nil {
-		return nil, errors.Join(errStorageUnavailable, err)
+		return nil, errors.Join(apperror.ErrStorageUnavailable, err)
 	}
 	return page, nil
 }
