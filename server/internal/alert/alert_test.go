@@ -88,7 +88,7 @@ func TestListAlerts_UsesCurrentLanguage(t *testing.T) {
 
 	user.SendJSON(http.MethodPatch, "/me", testenv.JSON{"language": "es"}).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, "La agencia recibió su comprobante de ingresos", user.ListAlerts().Items[0].Title)
+	assert.Equal(t, "La agencia recibió su talón de pago", user.ListAlerts().Items[0].Title)
 }
 
 func TestListAlerts_HidesCaseAlertWhileLinkIsUnverified(t *testing.T) {

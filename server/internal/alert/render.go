@@ -2,7 +2,6 @@ package alert
 
 import (
 	"cmp"
-	"fmt"
 	"time"
 
 	"bluebonnetbenefits.org/server/internal/calendar"
@@ -66,11 +65,9 @@ func formatDueDate(parameters Parameters, language locale.Language) string {
 	return formatDay(parameters.DueDate.ToUTCMidnight(), language)
 }
 
+// formatDay includes the Spanish article, which unknownDateText does not take.
 func formatDay(day time.Time, language locale.Language) string {
-	if language == locale.Spanish {
-		return fmt.Sprintf("el %d de %s", day.Day(), spanishMonths[day.Month()-1])
-	}
-	return day.Format("January 2")
+	return newText("%s", "el %s").Render(language, locale.FormatDay(day, language))
 }
 
 func formatInterviewTime(parameters Parameters, body locale.Text, language locale.Language) string {
@@ -78,17 +75,9 @@ func formatInterviewTime(parameters Parameters, body locale.Text, language local
 		return openCaseBody.Render(language)
 	}
 	local := parameters.InterviewAt.In(calendar.Central)
-	clockTime := morningTime
-	if local.Hour() >= 12 {
-		clockTime = afternoonTime
+	timeFormat := newText("%s", "las %s")
+	if local.Hour()%12 == 1 {
+		timeFormat = newText("%s", "la %s")
 	}
-	formattedTime := clockTime.Render(language, local.Format("3:04"))
-	if language == locale.Spanish {
-		article := "las "
-		if local.Hour()%12 == 1 {
-			article = "la "
-		}
-		formattedTime = article + formattedTime
-	}
-	return body.Render(language, formatDay(local, language), formattedTime)
+	return body.Render(language, formatDay(local, language), timeFormat.Render(language, locale.FormatTime(local, language)))
 }

@@ -6,7 +6,7 @@ type alertTexts struct {
 	title, body locale.Text
 }
 
-// documentNames holds a document's name at the start of a title and after "your".
+// documentNames holds a document's name at the start of a request's title, and after "your" once it was sent.
 type documentNames struct {
 	heading, noun locale.Text
 }
@@ -49,8 +49,6 @@ var (
 		"Lea su carta para saber por qué. Si no está de acuerdo, tiene 90 días para pedir una audiencia imparcial.")
 
 	unknownDateText = newText("the date in your letter", "la fecha que dice su carta")
-	morningTime     = newText("%s AM", "%s a. m.")
-	afternoonTime   = newText("%s PM", "%s p. m.")
 
 	otherDocumentNames = documentNames{newText("Document", "Documento"), newText("document", "documento")}
 	otherReportName    = newText("change report", "reporte de cambio")
@@ -75,7 +73,7 @@ var bodyByFailureCode = map[string]locale.Text{
 }
 
 var namesByDocType = map[string]documentNames{
-	"pay_stub":  {newText("Proof of income", "Comprobante de ingresos"), newText("proof of income", "comprobante de ingresos")},
+	"pay_stub":  {newText("Proof of income", "Comprobante de ingresos"), newText("pay stub", "talón de pago")},
 	"id":        {newText("ID", "Identificación"), newText("ID", "identificación")},
 	"residency": {newText("Proof of address", "Comprobante de domicilio"), newText("proof of address", "comprobante de domicilio")},
 	"medical":   {newText("Medical document", "Documento médico"), newText("medical document", "documento médico")},
@@ -88,8 +86,4 @@ var nameByReportCategory = map[string]locale.Text{
 	"household": newText("household change", "cambio en el hogar"),
 	"housing":   newText("housing cost change", "cambio de gastos de vivienda"),
 	"job":       newText("job change", "cambio de trabajo"),
-}
-
-var spanishMonths = [...]string{
-	"enero", "febrero", "marzo", "abril", "mayo", "junio", "julio", "agosto", "septiembre", "octubre", "noviembre", "diciembre",
 }

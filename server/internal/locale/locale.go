@@ -1,4 +1,4 @@
-// Package locale selects user-facing text by language.
+// Package locale selects user-facing text, and formats dates, by language.
 package locale
 
 import "fmt"

@@ -13,10 +13,10 @@ import (
 var (
 	disabledNotice = locale.Text{
 		English: "Paperless is off. Your letters will come by mail.",
-		Spanish: "Sus cartas vuelven a llegar por correo postal.",
+		Spanish: "Desactivamos las cartas sin papel. Sus cartas vuelven a llegar por correo postal.",
 	}
 	caseRemovedNotice = locale.Text{
-		English: "A case left your account. Its letters will come by mail.",
+		English: "A case is no longer in your account. Its letters will come by mail.",
 		Spanish: "Un caso ya no aparece en su cuenta. Las cartas de ese caso vuelven a llegar por correo postal.",
 	}
 )

@@ -1,7 +1,6 @@
 package receipt
 
 import (
-	"fmt"
 	"time"
 
 	"bluebonnetbenefits.org/server/internal/calendar"
@@ -20,26 +19,20 @@ var (
 	pendingValue      = locale.Text{English: "Not yet", Spanish: "Todavía no"}
 	failedAdvice      = locale.Text{
 		English: "The agency did not accept this. Open it in the app, check the case number and send it again.",
-		Spanish: "La agencia no lo aceptó. Ábralo en la aplicación, revise el número de caso y envíelo de nuevo.",
+		Spanish: "La agencia no lo aceptó. Ábralo en la app, revise el número de caso y envíelo de nuevo.",
 	}
 	disclaimer = locale.Text{
 		English: "Keep this receipt for your records. It was made by the Bluebonnet Benefits app on %s. It is not a notice from the State of Texas, " +
 			"and it is not a decision about your benefits. For help with your case, call 2-1-1 or 877-541-7905.",
-		Spanish: "Guarde este comprobante. Lo creó la aplicación Bluebonnet Benefits el %s. No es un aviso del estado de Texas " +
+		Spanish: "Guarde este recibo. Lo creó la app Bluebonnet Benefits el %s. No es un aviso del estado de Texas " +
 			"ni una decisión sobre sus beneficios. Si necesita ayuda con su caso, llame al 2-1-1 o al 877-541-7905.",
 	}
-
-	spanishMonths = []string{"enero", "febrero", "marzo", "abril", "mayo", "junio", "julio", "agosto", "septiembre", "octubre", "noviembre", "diciembre"}
 )
 
 func formatDate(instant time.Time, language locale.Language) string {
-	instant = instant.In(calendar.Central)
-	if language == locale.Spanish {
-		return fmt.Sprintf("%d de %s de %d", instant.Day(), spanishMonths[instant.Month()-1], instant.Year())
-	}
-	return instant.Format("January 2, 2006")
+	return locale.FormatDate(instant.In(calendar.Central), language)
 }
 
 func formatDateTime(instant time.Time, language locale.Language) string {
-	return formatDate(instant, language) + ", " + instant.In(calendar.Central).Format("3:04 PM")
+	return formatDate(instant, language) + ", " + locale.FormatTime(instant.In(calendar.Central), language)
 }

@@ -11,7 +11,7 @@ import (
 )
 
 var (
-	receiptTitle  = locale.Text{English: "Change report receipt", Spanish: "Comprobante de reporte de cambio"}
+	receiptTitle  = locale.Text{English: "Change report receipt", Spanish: "Recibo de reporte de cambio"}
 	categoryLabel = locale.Text{English: "What changed", Spanish: "Qué cambió"}
 
 	categoryNames = map[string]locale.Text{

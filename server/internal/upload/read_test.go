@@ -104,7 +104,7 @@ func TestGetUploadReceipt_UsesTheSendersLanguage(t *testing.T) {
 	upload := f.submitUpload()
 	f.sender.SendJSON(http.MethodPatch, "/me", testenv.JSON{"language": "es"}).RequireStatus(200)
 	text := testenv.ExtractReceiptText(t, f.sender.Get("/uploads/"+upload.ID.String()+"/receipt").RequireStatus(200).Body)
-	for _, expected := range []string{"Número de confirmación", *upload.ConfirmationNo, "Comprobante de ingresos", "12 de enero de 2027, 10:00 AM", "Todavía no"} {
+	for _, expected := range []string{"Número de confirmación", *upload.ConfirmationNo, "Talón de pago", "12 de enero de 2027, 10:00 a. m.", "Todavía no"} {
 		assert.Contains(t, text, expected)
 	}
 }

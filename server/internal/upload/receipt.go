@@ -12,12 +12,12 @@ import (
 )
 
 var (
-	receiptTitle   = locale.Text{English: "Document receipt", Spanish: "Comprobante de documento"}
+	receiptTitle   = locale.Text{English: "Document receipt", Spanish: "Recibo de documento"}
 	docTypeLabel   = locale.Text{English: "Document type", Spanish: "Tipo de documento"}
 	pageCountLabel = locale.Text{English: "Pages", Spanish: "Páginas"}
 
 	docTypeNames = map[string]locale.Text{
-		"pay_stub":  {English: "Proof of income", Spanish: "Comprobante de ingresos"},
+		"pay_stub":  {English: "Pay stub", Spanish: "Talón de pago"},
 		"id":        {English: "ID", Spanish: "Identificación"},
 		"residency": {English: "Proof of address", Spanish: "Comprobante de domicilio"},
 		"medical":   {English: "Medical document", Spanish: "Documento médico"},
