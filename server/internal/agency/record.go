@@ -18,7 +18,22 @@ var (
 	programs = []string{"SNAP", "MEDICAID", "CHIP", "TANF"}
 	statuses = []string{"pending", "active", "denied", "closed", "renewal_due"}
 	periods  = []string{"monthly", "none"}
+	docTypes = []string{"pay_stub", "id", "residency", "medical", "expense", "other"}
 )
+
+// IsCaseStatus reports whether status is one that the API defines.
+func IsCaseStatus(status string) bool { return slices.Contains(statuses, status) }
+
+// IsDocType reports whether docType is one that the API defines.
+func IsDocType(docType string) bool { return slices.Contains(docTypes, docType) }
+
+// NormalizeDocType maps a docType that the API does not define to "other".
+func NormalizeDocType(docType string) string {
+	if !IsDocType(docType) {
+		return "other"
+	}
+	return docType
+}
 
 // CaseRecord is the whole current state of a case.
 type CaseRecord struct {
@@ -109,7 +124,7 @@ func decodeCaseRecord(encodedRecord []byte) (CaseRecord, error) {
 	if err := json.Unmarshal(encodedRecord, &record); err != nil {
 		return record, err
 	}
-	if !slices.Contains(programs, record.Program) || !slices.Contains(statuses, record.Status) || !slices.Contains(periods, record.Period) {
+	if !slices.Contains(programs, record.Program) || !IsCaseStatus(record.Status) || !slices.Contains(periods, record.Period) {
 		return record, fmt.Errorf("unknown program %q, status %q or period %q", record.Program, record.Status, record.Period)
 	}
 	return record, nil

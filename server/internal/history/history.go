@@ -3,12 +3,12 @@ package history
 
 import (
 	"context"
-	"slices"
 	"time"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"bluebonnetbenefits.org/server/internal/agency"
 	"bluebonnetbenefits.org/server/internal/cases"
 	"bluebonnetbenefits.org/server/internal/pagination"
 	"bluebonnetbenefits.org/server/internal/report"
@@ -17,8 +17,6 @@ import (
 )
 
 const insertBatchSize = 1000
-
-var caseStatuses = []string{"pending", "active", "denied", "closed", "renewal_due"}
 
 // Service reads case histories.
 type Service struct {
@@ -79,7 +77,7 @@ func StoreStatusChanges(tx *gorm.DB, changes []cases.Change) error {
 	var rows []statusChange
 	for _, change := range changes {
 		for _, past := range change.Record.StatusChanges {
-			if slices.Contains(caseStatuses, past.Status) && !past.ChangedAt.IsZero() {
+			if agency.IsCaseStatus(past.Status) && !past.ChangedAt.IsZero() {
 				rows = append(rows, statusChange{CaseNumber: change.Current.CaseNumber, ChangedAt: past.ChangedAt, Status: past.Status})
 			}
 		}

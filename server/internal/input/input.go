@@ -17,16 +17,18 @@ const (
 	earliestDateOfBirth = calendar.Date("1900-01-01")
 )
 
-// Field error codes.
+// ErrRequired is the field error of an empty value.
+var ErrRequired = errors.New("required")
+
 var (
-	ErrRequired           = errors.New("required")
-	ErrInvalidPhone       = errors.New("invalid_phone")
-	ErrNotUSPhone         = errors.New("not_us_phone")
-	ErrInvalidEmail       = errors.New("invalid_email")
-	ErrInvalidCaseNumber  = errors.New("invalid_case_number")
-	ErrNotEDGNumber       = errors.New("not_edg_number")
-	ErrInvalidDate        = errors.New("invalid_date")
-	ErrInvalidDateOfBirth = errors.New("invalid_date_of_birth")
+	errInvalidPhone       = errors.New("invalid_phone")
+	errNotUSPhone         = errors.New("not_us_phone")
+	errInvalidEmail       = errors.New("invalid_email")
+	errInvalidCaseNumber  = errors.New("invalid_case_number")
+	errNotEDGNumber       = errors.New("not_edg_number")
+	errInvalidZIP         = errors.New("invalid_zip")
+	errInvalidDate        = errors.New("invalid_date")
+	errInvalidDateOfBirth = errors.New("invalid_date_of_birth")
 )
 
 var (
@@ -34,6 +36,7 @@ var (
 	phonePattern           = regexp.MustCompile(`^(?:\+?1)?([2-9]\d{2}[2-9]\d{6})$`)
 	caseNumberPattern      = regexp.MustCompile(`^\d{9}$`)
 	otherCaseNumberPattern = regexp.MustCompile(`^(\d{10}|[Tt]\d+)$`)
+	zipPattern             = regexp.MustCompile(`^(\d{5})(?:\d{4})?$`)
 	emailPattern           = regexp.MustCompile(`^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$`)
 )
 
@@ -50,7 +53,7 @@ func ParsePhone(text string) (string, error) {
 	}
 	match := phonePattern.FindStringSubmatch(digits)
 	if match == nil {
-		return "", ErrInvalidPhone
+		return "", errInvalidPhone
 	}
 	return "+1" + match[1], nil
 }
@@ -63,7 +66,7 @@ func ParseSMSPhone(text string) (string, error) {
 	}
 	number, err := phonenumbers.Parse(phone, "US")
 	if err != nil || !phonenumbers.IsValidNumberForRegion(number, "US") {
-		return "", ErrNotUSPhone
+		return "", errNotUSPhone
 	}
 	return phone, nil
 }
@@ -76,7 +79,7 @@ func ParseEmail(text string) (string, error) {
 	}
 	address, err := mail.ParseAddress(email)
 	if err != nil || address.Address != email || len(email) > maxEmailLength || !emailPattern.MatchString(email) {
-		return "", ErrInvalidEmail
+		return "", errInvalidEmail
 	}
 	return email, nil
 }
@@ -90,10 +93,19 @@ func ParseCaseNumber(text string) (string, error) {
 	case caseNumberPattern.MatchString(digits):
 		return digits, nil
 	case otherCaseNumberPattern.MatchString(digits):
-		return "", ErrNotEDGNumber
+		return "", errNotEDGNumber
 	default:
-		return "", ErrInvalidCaseNumber
+		return "", errInvalidCaseNumber
 	}
+}
+
+// ParseZIP returns the first 5 digits of a ZIP or ZIP+4.
+func ParseZIP(text string) (string, error) {
+	match := zipPattern.FindStringSubmatch(RemoveSeparators(text))
+	if match == nil {
+		return "", errInvalidZIP
+	}
+	return match[1], nil
 }
 
 // ParseDate parses YYYY-MM-DD.
@@ -103,7 +115,7 @@ func ParseDate(text string) (calendar.Date, error) {
 	}
 	date, err := calendar.ParseDate(text)
 	if err != nil {
-		return "", ErrInvalidDate
+		return "", errInvalidDate
 	}
 	return date, nil
 }
@@ -115,7 +127,7 @@ func ParseDateOfBirth(text string, today calendar.Date) (calendar.Date, error) {
 		return "", err
 	}
 	if date > today || date < earliestDateOfBirth {
-		return "", ErrInvalidDateOfBirth
+		return "", errInvalidDateOfBirth
 	}
 	return date, nil
 }

@@ -4,7 +4,6 @@ import (
 	_ "embed" // for zipTableCSV
 	"errors"
 	"fmt"
-	"regexp"
 	"strings"
 	"sync"
 
@@ -13,13 +12,8 @@ import (
 
 const zipPrefixLength = 3
 
-// The text of each error is a field error code.
-var (
-	errInvalidZIP = errors.New("invalid_zip")
-	errUnknownZIP = errors.New("unknown_zip")
-)
-
-var zipPattern = regexp.MustCompile(`^(\d{5})(?:\d{4})?$`)
+// The text of errUnknownZIP is a field error code.
+var errUnknownZIP = errors.New("unknown_zip")
 
 // zipTableCSV has the unquoted columns ZIP or prefix, latitude, longitude, city and state.
 // scripts/generate-zip-table.js writes it; zip_table.LICENSE credits its sources.
@@ -53,11 +47,11 @@ type Origin struct {
 
 // locateZIP returns the position of a ZIP or ZIP+4, as typed.
 func locateZIP(text string) (Origin, error) {
-	match := zipPattern.FindStringSubmatch(input.RemoveSeparators(text))
-	if match == nil {
-		return Origin{}, errInvalidZIP
+	zip, err := input.ParseZIP(text)
+	if err != nil {
+		return Origin{}, err
 	}
-	zip, table := match[1], loadZIPTable()
+	table := loadZIPTable()
 	if origin, ok := table[zip]; ok {
 		return origin, nil
 	}

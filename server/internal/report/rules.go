@@ -2,7 +2,6 @@ package report
 
 import (
 	"errors"
-	"regexp"
 	"slices"
 	"strings"
 	"time"
@@ -19,16 +18,12 @@ var (
 	errInvalid        = errors.New("invalid")
 	errTooLong        = errors.New("too_long")
 	errInvalidState   = errors.New("invalid_state")
-	errInvalidZIP     = errors.New("invalid_zip")
 	errDateOutOfRange = errors.New("date_out_of_range")
 )
 
-var (
-	zipPattern = regexp.MustCompile(`^(\d{5})(\d{4})?$`)
-	// stateCodes lists the states, the District of Columbia, the territories and the military codes.
-	stateCodes = strings.Fields(`AL AK AZ AR CA CO CT DE FL GA HI ID IL IN IA KS KY LA ME MD MA MI MN MS MO MT NE NV NH NJ NM NY
-		NC ND OH OK OR PA RI SC SD TN TX UT VT VA WA WV WI WY DC AS GU MP PR VI AA AE AP`)
-)
+// stateCodes lists the states, the District of Columbia, the territories and the military codes.
+var stateCodes = strings.Fields(`AL AK AZ AR CA CO CT DE FL GA HI ID IL IN IA KS KY LA ME MD MA MI MN MS MO MT NE NV NH NJ NM NY
+	NC ND OH OK OR PA RI SC SD TN TX UT VT VA WA WV WI WY DC AS GU MP PR VI AA AE AP`)
 
 // parsePayload returns the normalized payload, without unknown fields. testdata/vectors/report.json specifies the rules.
 func parsePayload(category string, payload map[string]any, today calendar.Date) (map[string]any, error) {
@@ -73,7 +68,7 @@ func parseAddress(parser objectParser) {
 	}
 	parser.parseText("city")
 	parser.parseString("state", parseState)
-	parser.parseString("zip", parseZIP)
+	parser.parseString("zip", input.ParseZIP)
 }
 
 func parseHouseholdChange(parser objectParser, today calendar.Date) {
@@ -109,14 +104,6 @@ func parseState(text string) (string, error) {
 		return "", errInvalidState
 	}
 	return code, nil
-}
-
-func parseZIP(text string) (string, error) {
-	match := zipPattern.FindStringSubmatch(input.RemoveSeparators(text))
-	if match == nil {
-		return "", errInvalidZIP
-	}
-	return match[1], nil
 }
 
 // newChangeDateParser accepts the dates within one year of today.

@@ -19,10 +19,7 @@ const (
 	writeBatchSize     = 1000
 	maxRequestIDLength = 128
 	earliestDueDate    = calendar.Date("1900-01-01")
-	otherDocType       = "other"
 )
-
-var docTypes = []string{"pay_stub", "id", "residency", "medical", "expense", otherDocType}
 
 // update collects the differences between the stored obligations and the agency's records.
 type update struct {
@@ -67,10 +64,9 @@ func listValidRequests(record agency.CaseRecord) []DocumentRequest {
 			slog.Warn("skipped a document request with an invalid id or dueDate")
 			continue
 		}
-		if !slices.Contains(docTypes, request.DocType) {
-			request.DocType = otherDocType
-		}
-		requests = append(requests, DocumentRequest{CaseNumber: record.CaseNumber, ID: request.ID, DocType: request.DocType, DueDate: request.DueDate})
+		requests = append(requests, DocumentRequest{
+			CaseNumber: record.CaseNumber, ID: request.ID, DocType: agency.NormalizeDocType(request.DocType), DueDate: request.DueDate,
+		})
 	}
 	return requests
 }

@@ -26,11 +26,6 @@ var (
 	}
 )
 
-func isDocType(text string) bool {
-	_, ok := docTypeNames[text]
-	return ok
-}
-
 // RenderReceipt returns the PDF receipt of an upload that principal sent, in their language.
 func (s *Service) RenderReceipt(ctx context.Context, principal session.Principal, uploadID uuid.UUID) ([]byte, error) {
 	upload, err := s.GetSent(ctx, principal.UserID, uploadID)

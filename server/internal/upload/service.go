@@ -81,7 +81,7 @@ func (s *Service) buildRequest(principal session.Principal, idempotencyKey strin
 	fields.Add("caseNumber", err)
 	if form.DocType == "" {
 		fields.Add("docType", input.ErrRequired)
-	} else if !isDocType(form.DocType) {
+	} else if !agency.IsDocType(form.DocType) {
 		fields["docType"] = "invalid"
 	}
 	if len(form.Pages) == 0 {

@@ -34,15 +34,12 @@ func StoreWebUploads(tx *gorm.DB, changes []cases.Change) error {
 }
 
 func buildWebUpload(caseNumber string, webUpload agency.WebUpload) Upload {
-	upload := Upload{
+	return Upload{
 		Record: submission.Record{
 			ID: uuid.NewSHA1(webUploadNamespace, []byte(caseNumber+webUpload.ID)), CaseNumber: caseNumber,
 			Status: submission.ReceivedStatus, IsShared: true, ReceivedAt: &webUpload.CreatedAt,
 		},
-		DocType: webUpload.DocType, PageCount: min(max(webUpload.PageCount, 0), maxWebPageCount), Channel: WebChannel, CreatedAt: webUpload.CreatedAt,
+		DocType: agency.NormalizeDocType(webUpload.DocType), PageCount: min(max(webUpload.PageCount, 0), maxWebPageCount),
+		Channel: WebChannel, CreatedAt: webUpload.CreatedAt,
 	}
-	if !isDocType(upload.DocType) {
-		upload.DocType = "other"
-	}
-	return upload
 }
