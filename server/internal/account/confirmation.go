@@ -6,13 +6,11 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"bluebonnetbenefits.org/server/internal/apperror"
 	"bluebonnetbenefits.org/server/internal/audit"
 	"bluebonnetbenefits.org/server/internal/input"
 	"bluebonnetbenefits.org/server/internal/ratelimit"
-	"bluebonnetbenefits.org/server/internal/session"
 )
 
 // confirmationRule bounds the bcrypt work and the notices that one signed-in user can cause.
@@ -45,32 +43,4 @@ func (s *Service) confirmPassword(ctx context.Context, userID uuid.UUID, field, 
 		return User{}, errors.Join(mismatch, audit.Record(db, userID, audit.LoginFailed, "confirmation"))
 	}
 	return user, s.Limiter.Reset(db, getLockoutCounter(user.Username))
-}
-
-// lockUser serializes the changes to one account, and returns its current state.
-// The lock mode lets other transactions insert rows that reference the user.
-func lockUser(tx *gorm.DB, userID uuid.UUID) (User, error) {
-	if err := tx.Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", userID).Error; err != nil {
-		return User{}, err
-	}
-	return FindUser(tx, userID)
-}
-
-// lockSignedInUser is lockUser that also rejects a session which a concurrent password change has revoked.
-func (s *Service) lockSignedInUser(tx *gorm.DB, principal session.Principal) (User, error) {
-	user, err := lockUser(tx, principal.UserID)
-	if err != nil {
-		return User{}, err
-	}
-	return user, s.Sessions.RequireSession(tx, principal.SessionID)
-}
-
-// beginAccountChange is lockSignedInUser for a change of the password, the contacts or the account's existence.
-// It revokes a pending reset code, whose recipient may be losing the account. It does so first, because
-// ResetPassword also locks the code before the user.
-func (s *Service) beginAccountChange(tx *gorm.DB, principal session.Principal, username string) (User, error) {
-	if err := s.Codes.RevokeCode(tx, getResetTarget(username)); err != nil {
-		return User{}, err
-	}
-	return s.lockSignedInUser(tx, principal)
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"bluebonnetbenefits.org/server/internal/account"
 	"bluebonnetbenefits.org/server/internal/locale"
 	"bluebonnetbenefits.org/server/internal/notification"
 	"bluebonnetbenefits.org/server/internal/outbox"
@@ -147,7 +148,7 @@ func (s *Service) recordLetterNoticeFailure(db *gorm.DB, job delivery, message p
 	}
 	return db.Transaction(func(tx *gorm.DB) error {
 		// The user is locked before the alert, as in the hooks of a lost link.
-		if err := LockUsers(tx, message.UserID); err != nil {
+		if err := account.LockUsers(tx, message.UserID); err != nil {
 			return err
 		}
 		var isUndeliverable bool

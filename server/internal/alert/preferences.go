@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"bluebonnetbenefits.org/server/internal/account"
 	"bluebonnetbenefits.org/server/internal/notification"
 )
 
@@ -48,7 +49,7 @@ func (s *Service) SetPreference(ctx context.Context, userID uuid.UUID, preferenc
 		notification.Push: preference.Push, notification.SMS: preference.SMS, notification.Email: preference.Email,
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := LockUsers(tx, userID); err != nil {
+		if err := account.LockUsers(tx, userID); err != nil {
 			return err
 		}
 		if err := tx.Where("user_id = ? AND type = ?", userID, preference.Type).Delete(&alertOptOut{}).Error; err != nil {
@@ -64,11 +65,6 @@ func (s *Service) SetPreference(ctx context.Context, userID uuid.UUID, preferenc
 		}
 		return s.AfterPreferenceChange(tx, userID)
 	})
-}
-
-// LockUsers serializes the changes to what decides how userIDs get their notices, until tx ends.
-func LockUsers(tx *gorm.DB, userIDs ...uuid.UUID) error {
-	return tx.Exec("SELECT FROM users WHERE id IN ? ORDER BY id FOR NO KEY UPDATE", userIDs).Error
 }
 
 // CountLetterNoticeAddresses returns the number of verified phones and emails at which userID accepts NewLetter alerts.

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"bluebonnetbenefits.org/server/internal/account"
 	"bluebonnetbenefits.org/server/internal/database"
 	"bluebonnetbenefits.org/server/internal/session"
 )
@@ -38,7 +39,7 @@ func (s *Service) RegisterPushToken(ctx context.Context, principal session.Princ
 		DoUpdates: clause.AssignmentColumns([]string{"user_id", "session_id", "platform", "registered_at"}),
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := LockUsers(tx, row.UserID); err != nil {
+		if err := account.LockUsers(tx, row.UserID); err != nil {
 			return err
 		}
 		if err := tx.Clauses(onConflict).Create(&row).Error; err != nil {

@@ -5,7 +5,6 @@ import (
 	"gorm.io/gorm"
 
 	"bluebonnetbenefits.org/server/internal/account"
-	"bluebonnetbenefits.org/server/internal/alert"
 	"bluebonnetbenefits.org/server/internal/cases"
 	"bluebonnetbenefits.org/server/internal/locale"
 )
@@ -84,7 +83,7 @@ func (s *Service) enqueueAffectedCases(tx *gorm.DB, links []cases.CaseLink) ([]u
 	if len(userIDs) == 0 {
 		return nil, nil
 	}
-	if err := alert.LockUsers(tx, userIDs...); err != nil {
+	if err := account.LockUsers(tx, userIDs...); err != nil {
 		return nil, err
 	}
 	var paperlessUserIDs []uuid.UUID

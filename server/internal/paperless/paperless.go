@@ -58,7 +58,7 @@ func (s *Service) SetPaperless(ctx context.Context, principal session.Principal,
 
 // lockAndCheckChannel locks userID and reports whether NewLetter alerts reach them by SMS or email.
 func lockAndCheckChannel(tx *gorm.DB, userID uuid.UUID) (bool, error) {
-	if err := alert.LockUsers(tx, userID); err != nil {
+	if err := account.LockUsers(tx, userID); err != nil {
 		return false, err
 	}
 	addressCount, err := alert.CountLetterNoticeAddresses(tx, userID)
