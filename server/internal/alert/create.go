@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"bluebonnetbenefits.org/server/internal/cases"
 	"bluebonnetbenefits.org/server/internal/database"
 	"bluebonnetbenefits.org/server/internal/live"
 )
@@ -38,6 +39,33 @@ func (s *Service) CreateAlerts(tx *gorm.DB, drafts []Draft) error {
 		}
 	}
 	return nil
+}
+
+// CreateCaseAlerts creates each of drafts for every user who is verified on its case.
+func (s *Service) CreateCaseAlerts(tx *gorm.DB, drafts []Draft) error {
+	if len(drafts) == 0 {
+		return nil
+	}
+	var caseNumbers []string
+	draftsByCase := map[string][]Draft{}
+	for _, draft := range drafts {
+		if draftsByCase[draft.CaseNumber] == nil {
+			caseNumbers = append(caseNumbers, draft.CaseNumber)
+		}
+		draftsByCase[draft.CaseNumber] = append(draftsByCase[draft.CaseNumber], draft)
+	}
+	links, err := cases.FindVerifiedLinks(tx, caseNumbers)
+	if err != nil {
+		return err
+	}
+	var userDrafts []Draft
+	for _, link := range links {
+		for _, draft := range draftsByCase[link.CaseNumber] {
+			draft.UserID = link.UserID
+			userDrafts = append(userDrafts, draft)
+		}
+	}
+	return s.CreateAlerts(tx, userDrafts)
 }
 
 func (s *Service) createBatch(tx *gorm.DB, drafts []Draft) error {

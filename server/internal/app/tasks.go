@@ -9,7 +9,7 @@ import (
 func (a *App) wireTasks() error {
 	a.Tasks = &task.Service{DB: a.DB, Cases: a.Cases, Alerts: a.Alerts}
 	a.Histories = &history.Service{DB: a.DB, Cases: a.Cases}
-	reminders := &reminder.Service{DB: a.DB, Clock: a.Clock, Tasks: a.Tasks}
+	reminders := &reminder.Service{DB: a.DB, Clock: a.Clock, Alerts: a.Alerts}
 
 	a.Cases.AfterChange = append(a.Cases.AfterChange, history.StoreStatusChanges, a.Tasks.StoreChanges, reminders.RescheduleChangedCases)
 	a.Cases.AfterAccessGained = append(a.Cases.AfterAccessGained, reminders.RemindNewLinks)

@@ -45,7 +45,7 @@ func (s *Service) StoreLetters(tx *gorm.DB, changes []cases.Change) error {
 	for index, letter := range newLetters {
 		letterIDs[index] = letter.ID
 	}
-	if err := s.createAlerts(tx, changes, newLetters); err != nil {
+	if err := s.Alerts.CreateCaseAlerts(tx, buildDrafts(changes, newLetters)); err != nil {
 		return err
 	}
 	return storePDFJob.Enqueue(s.Outbox, tx, letterIDs...)
@@ -74,31 +74,19 @@ func replaceLetters(tx *gorm.DB, changes []cases.Change) ([]Letter, error) {
 	return newLetters, err
 }
 
-func (s *Service) createAlerts(tx *gorm.DB, changes []cases.Change, newLetters []Letter) error {
-	lettersByCaseNumber := map[string][]Letter{}
-	for _, letter := range newLetters {
-		lettersByCaseNumber[letter.CaseNumber] = append(lettersByCaseNumber[letter.CaseNumber], letter)
-	}
-	var caseNumbers []string
-	programByCaseNumber := map[string]string{}
+func buildDrafts(changes []cases.Change, newLetters []Letter) []alert.Draft {
+	isFirstSync := make(map[string]bool, len(changes))
 	for _, change := range changes {
-		if change.Previous != nil {
-			caseNumbers = append(caseNumbers, change.Current.CaseNumber)
-			programByCaseNumber[change.Current.CaseNumber] = change.Current.Program
-		}
-	}
-	links, err := cases.FindVerifiedLinks(tx, caseNumbers)
-	if err != nil {
-		return err
+		isFirstSync[change.Current.CaseNumber] = change.Previous == nil
 	}
 	var drafts []alert.Draft
-	for _, link := range links {
-		for _, letter := range lettersByCaseNumber[link.CaseNumber] {
+	for _, letter := range newLetters {
+		if !isFirstSync[letter.CaseNumber] {
 			drafts = append(drafts, alert.Draft{
-				UserID: link.UserID, Type: alert.NewLetter, DedupeKey: "letter:" + letter.ID, CaseNumber: link.CaseNumber,
-				Parameters: alert.Parameters{Program: programByCaseNumber[link.CaseNumber], LetterID: letter.ID, LetterTitle: letter.Title},
+				Type: alert.NewLetter, DedupeKey: "letter:" + letter.ID, CaseNumber: letter.CaseNumber,
+				Parameters: alert.Parameters{LetterID: letter.ID, LetterTitle: letter.Title},
 			})
 		}
 	}
-	return s.Alerts.CreateAlerts(tx, drafts)
+	return drafts
 }

@@ -41,9 +41,9 @@ const updateNextDatesSQL = `
 
 // Service creates reminders.
 type Service struct {
-	DB    *gorm.DB
-	Clock clockwork.Clock
-	Tasks *task.Service
+	DB     *gorm.DB
+	Clock  clockwork.Clock
+	Alerts *alert.Service
 }
 
 // SendDueReminders processes every case whose next reminder is due, one batch per transaction.
@@ -117,5 +117,5 @@ func (s *Service) applySchedules(tx *gorm.DB, lockedCases []cases.Case) error {
 	if err := tx.Exec(updateNextDatesSQL, string(encodedNextDates)).Error; err != nil {
 		return err
 	}
-	return s.Tasks.CreateCaseAlerts(tx, drafts)
+	return s.Alerts.CreateCaseAlerts(tx, drafts)
 }

@@ -168,7 +168,7 @@ func TestSendDueReminders_AlertsOncePerCaseWithConcurrentWorkers(t *testing.T) {
 	env := testenv.New(t)
 	seedCases(env, 1200)
 	require.NoError(t, env.App.DB.Exec("UPDATE cases SET cert_end_date = ?, next_reminder_date = ?", env.GetDate(30), env.GetDate(0)).Error)
-	reminders := &reminder.Service{DB: env.App.DB, Clock: env.Clock, Tasks: env.App.Tasks}
+	reminders := &reminder.Service{DB: env.App.DB, Clock: env.Clock, Alerts: env.App.Alerts}
 
 	var workers sync.WaitGroup
 	for range 2 {

@@ -53,7 +53,7 @@ func (s *Service) StoreChanges(tx *gorm.DB, changes []cases.Change) error {
 	if err := pending.writeRows(tx); err != nil {
 		return err
 	}
-	return s.CreateCaseAlerts(tx, pending.drafts)
+	return s.Alerts.CreateCaseAlerts(tx, pending.drafts)
 }
 
 // listValidRequests omits what cannot be stored, so that one malformed request does not stop the sync.
