@@ -8,7 +8,7 @@ import (
 	"bluebonnetbenefits.org/server/internal/paperless"
 )
 
-func (a *App) wireAlerts() error {
+func (a *App) wireAlerts() {
 	publisher := &live.Publisher{Outbox: a.Outbox, Redis: a.Redis, Namespace: a.Config.RedisNamespace}
 	a.LiveHub = live.NewHub(a.Redis, a.Config.RedisNamespace, a.Sessions, a.Clock)
 	a.closers = append(a.closers, a.LiveHub.Close)
@@ -29,5 +29,4 @@ func (a *App) wireAlerts() error {
 	publisher.RegisterJobs()
 	a.Alerts.RegisterJobs()
 	a.Paperless.RegisterJobs()
-	return nil
 }

@@ -2,7 +2,6 @@
 package app
 
 import (
-	"context"
 	"errors"
 	"fmt"
 	"slices"
@@ -11,14 +10,17 @@ import (
 	"github.com/redis/go-redis/v9"
 
 	"bluebonnetbenefits.org/server/internal/agency"
+	"bluebonnetbenefits.org/server/internal/blob"
 	"bluebonnetbenefits.org/server/internal/config"
 	"bluebonnetbenefits.org/server/internal/database"
 	"bluebonnetbenefits.org/server/internal/httpapi"
 	"bluebonnetbenefits.org/server/internal/metrics"
 	"bluebonnetbenefits.org/server/internal/notification"
+	"bluebonnetbenefits.org/server/internal/office"
 	"bluebonnetbenefits.org/server/internal/outbox"
 	"bluebonnetbenefits.org/server/internal/ratelimit"
 	"bluebonnetbenefits.org/server/internal/secret"
+	"bluebonnetbenefits.org/server/internal/submission"
 )
 
 // App holds every service. serve and worker construct the same App.
@@ -30,12 +32,9 @@ type App struct {
 	Outbox        *outbox.Outbox
 	Limiter       *ratelimit.Limiter
 	Agency        *agency.Client
+	Blobs         *blob.Store
 	Notifications *notification.Service
-
-	// SyncSubmissions reads the agency's state of the given submissions and stores it. The feed calls it.
-	SyncSubmissions func(ctx context.Context, submissionIDs []string) error
-	// SyncOpenSubmissions does so for every submission whose status can still change, after a refused cursor.
-	SyncOpenSubmissions func(ctx context.Context) error
+	Submissions   submission.Synchronizer
 
 	closers []func() error
 }
@@ -62,16 +61,28 @@ func New(settings config.Config, clock clockwork.Clock) (*App, error) {
 	}
 	app.closers = []func() error{func() error { return database.Close(db) }, app.Redis.Close}
 
-	// Each step may use the services of the steps before it.
-	for _, wire := range []func() error{
-		app.wireAccounts, app.wireCases, app.wireAlerts, app.wireSubmissions, app.wireLetters, app.wireTasks, app.wireSync, app.wireOffices,
-		app.wireOperations,
-	} {
-		if err := wire(); err != nil {
-			return nil, errors.Join(fmt.Errorf("construct services: %w", err), app.Close())
-		}
+	if err := app.wireServices(); err != nil {
+		return nil, errors.Join(fmt.Errorf("construct services: %w", err), app.Close())
 	}
 	return app, nil
+}
+
+// wireServices runs steps that each may use the services of the steps before it.
+func (a *App) wireServices() (err error) {
+	if a.Blobs, err = blob.Open(a.Config.BlobURL, a.Keys); err != nil {
+		return err
+	}
+	if err := a.wireAccounts(); err != nil {
+		return err
+	}
+	a.wireCases()
+	a.wireAlerts()
+	a.wireSubmissions()
+	a.wireLetters()
+	a.wireTasks()
+	a.wireSync()
+	a.Offices = &office.Service{DB: a.DB}
+	return a.wireOperations()
 }
 
 func (a *App) wireOperations() (err error) {

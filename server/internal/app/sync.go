@@ -2,11 +2,10 @@ package app
 
 import "bluebonnetbenefits.org/server/internal/feed"
 
-func (a *App) wireSync() error {
+func (a *App) wireSync() {
 	follower := &feed.Follower{
 		DB: a.DB, Clock: a.Clock, Agency: a.Agency, Outbox: a.Outbox, Cases: a.Cases,
-		SyncSubmissions: a.SyncSubmissions, SyncOpenSubmissions: a.SyncOpenSubmissions,
+		SyncSubmissions: a.Submissions.SyncSubmissions, SyncOpenSubmissions: a.Submissions.SyncOpenSubmissions,
 	}
 	follower.RegisterJobs()
-	return nil
 }

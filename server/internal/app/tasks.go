@@ -6,7 +6,7 @@ import (
 	"bluebonnetbenefits.org/server/internal/task"
 )
 
-func (a *App) wireTasks() error {
+func (a *App) wireTasks() {
 	a.Tasks = &task.Service{DB: a.DB, Cases: a.Cases, Alerts: a.Alerts}
 	a.Histories = &history.Service{DB: a.DB, Cases: a.Cases}
 	reminders := &reminder.Service{DB: a.DB, Clock: a.Clock, Alerts: a.Alerts}
@@ -14,5 +14,4 @@ func (a *App) wireTasks() error {
 	a.Cases.AfterChange = append(a.Cases.AfterChange, history.StoreStatusChanges, a.Tasks.StoreChanges, reminders.RescheduleChangedCases)
 	a.Cases.AfterAccessGained = append(a.Cases.AfterAccessGained, reminders.RemindNewLinks)
 	a.Outbox.RegisterPeriodicJob(reminder.JobName, reminder.JobInterval, reminders.SendDueReminders)
-	return nil
 }

@@ -4,17 +4,8 @@ import (
 	"context"
 
 	"bluebonnetbenefits.org/server/internal/alert"
-	"bluebonnetbenefits.org/server/internal/live"
 	"bluebonnetbenefits.org/server/internal/locale"
-	"bluebonnetbenefits.org/server/internal/paperless"
 )
-
-// AlertServices are the services behind alerts, live updates and paperless delivery.
-type AlertServices struct {
-	Alerts    *alert.Service
-	LiveHub   *live.Hub
-	Paperless *paperless.Service
-}
 
 func convertAlert(stored alert.Alert, language locale.Language) Alert {
 	title, body := stored.Render(language)

@@ -10,11 +10,6 @@ import (
 	"bluebonnetbenefits.org/server/internal/letter"
 )
 
-// LetterServices are the services behind letters.
-type LetterServices struct {
-	Letters *letter.Service
-}
-
 // letterPDFResponse replaces the generated response, which copies the whole body into Fiber's buffer.
 type letterPDFResponse []byte
 

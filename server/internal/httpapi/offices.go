@@ -7,11 +7,6 @@ import (
 	"bluebonnetbenefits.org/server/internal/office"
 )
 
-// OfficeServices are the services behind the office search.
-type OfficeServices struct {
-	Offices *office.Service
-}
-
 func convertOfficeMatch(match office.Match) Office {
 	return Office{
 		ID: match.ID, Name: match.Name, Kind: OfficeKind(match.Kind), Address: match.Address, Zip: match.ZIP,

@@ -13,10 +13,19 @@ import (
 	"gorm.io/gorm"
 
 	"bluebonnetbenefits.org/server/internal/account"
+	"bluebonnetbenefits.org/server/internal/alert"
 	"bluebonnetbenefits.org/server/internal/cases"
+	"bluebonnetbenefits.org/server/internal/history"
 	"bluebonnetbenefits.org/server/internal/identity"
+	"bluebonnetbenefits.org/server/internal/letter"
+	"bluebonnetbenefits.org/server/internal/live"
 	"bluebonnetbenefits.org/server/internal/metrics"
+	"bluebonnetbenefits.org/server/internal/office"
+	"bluebonnetbenefits.org/server/internal/paperless"
+	"bluebonnetbenefits.org/server/internal/report"
 	"bluebonnetbenefits.org/server/internal/session"
+	"bluebonnetbenefits.org/server/internal/task"
+	"bluebonnetbenefits.org/server/internal/upload"
 )
 
 const (
@@ -28,19 +37,22 @@ const (
 
 // Services are the feature packages behind the routes.
 type Services struct {
-	DB       *gorm.DB
-	Clock    clockwork.Clock
-	Metrics  *metrics.Registry
-	Sessions *session.Service
-	Accounts *account.Service
-	Cases    *cases.Service
-	Identity *identity.Service
-
-	SubmissionServices
-	AlertServices
-	LetterServices
-	TaskServices
-	OfficeServices
+	DB        *gorm.DB
+	Clock     clockwork.Clock
+	Metrics   *metrics.Registry
+	Sessions  *session.Service
+	Accounts  *account.Service
+	Cases     *cases.Service
+	Identity  *identity.Service
+	Uploads   *upload.Service
+	Reports   *report.Service
+	Alerts    *alert.Service
+	LiveHub   *live.Hub
+	Paperless *paperless.Service
+	Letters   *letter.Service
+	Tasks     *task.Service
+	Histories *history.Service
+	Offices   *office.Service
 }
 
 // handlers implements StrictServerInterface, one file per resource.

@@ -3,15 +3,8 @@ package httpapi
 import (
 	"context"
 
-	"bluebonnetbenefits.org/server/internal/history"
 	"bluebonnetbenefits.org/server/internal/task"
 )
-
-// TaskServices are the services behind tasks and case history.
-type TaskServices struct {
-	Tasks     *task.Service
-	Histories *history.Service
-}
 
 func convertTask(source task.Task) Task {
 	link := source.Link

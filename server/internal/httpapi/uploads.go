@@ -8,15 +8,8 @@ import (
 	"github.com/gofiber/fiber/v2"
 	"github.com/google/uuid"
 
-	"bluebonnetbenefits.org/server/internal/report"
 	"bluebonnetbenefits.org/server/internal/upload"
 )
-
-// SubmissionServices are the services behind uploads and change reports.
-type SubmissionServices struct {
-	Uploads *upload.Service
-	Reports *report.Service
-}
 
 // uploadPageResponse replaces the generated response, which copies the whole body into Fiber's buffer.
 type uploadPageResponse []byte

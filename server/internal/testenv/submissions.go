@@ -114,7 +114,7 @@ func (e *Env) ListAgencySubmissions(caseNumber string) []standin.Submission {
 func (e *Env) SetSubmissionStatus(confirmationNo, status string) {
 	e.T.Helper()
 	submission := Decode[standin.Submission](e.CallStandin(http.MethodPatch, "/dev/submissions/"+confirmationNo, JSON{"status": status}), http.StatusOK)
-	require.NoError(e.T, e.App.SyncSubmissions(e.T.Context(), []string{submission.SubmissionID}))
+	require.NoError(e.T, e.App.Submissions.SyncSubmissions(e.T.Context(), []string{submission.SubmissionID}))
 	e.RunJobs()
 }
 

@@ -122,7 +122,7 @@ func TestSyncOpenSubmissions_FindsAChangeThatTheFeedMissed(t *testing.T) {
 	f := newFixture(t)
 	upload := f.submitUpload()
 	f.CallStandin(http.MethodPatch, "/dev/submissions/"+*upload.ConfirmationNo, testenv.JSON{"status": "received"})
-	require.NoError(t, f.App.SyncOpenSubmissions(t.Context()))
+	require.NoError(t, f.App.Submissions.SyncOpenSubmissions(t.Context()))
 	assert.EqualValues(t, "received", getUpload(f.sender, upload).Status)
 }
 
@@ -152,7 +152,7 @@ func TestResend_IgnoresTheRejectionOfTheReplacedSubmission(t *testing.T) {
 	f := newFixture(t)
 	upload := f.sender.SubmitUpload(strangerRequest)
 	f.resendUpload(upload, f.caseNumber).RequireStatus(200)
-	require.NoError(t, f.App.SyncSubmissions(t.Context(), []string{f.ListAgencySubmissions(testenv.UnknownCaseNumber)[0].SubmissionID}))
+	require.NoError(t, f.App.Submissions.SyncSubmissions(t.Context(), []string{f.ListAgencySubmissions(testenv.UnknownCaseNumber)[0].SubmissionID}))
 	assert.EqualValues(t, "sent", getUpload(f.sender, upload).Status)
 }
 

@@ -1,8 +1,0 @@
-package app
-
-import "bluebonnetbenefits.org/server/internal/office"
-
-func (a *App) wireOffices() error {
-	a.Offices = &office.Service{DB: a.DB}
-	return nil
-}
