@@ -32,7 +32,7 @@ func TestLogin_AnswersKnownAndUnknownAccountsIdenticallyThroughLockout(t *testin
 
 	assertSameResponses(t, client.User.Username, unknownUsername, func(username string) (responses []testenv.Response) {
 		for range 7 {
-			responses = append(responses, login(env, username, wrongPassword))
+			responses = append(responses, postLogin(env, username, wrongPassword))
 		}
 		return responses
 	})

@@ -22,13 +22,13 @@ const (
 	newEmail        = "new@example.org"
 )
 
-func login(env *testenv.Env, username, password string) testenv.Response {
+func postLogin(env *testenv.Env, username, password string) testenv.Response {
 	return env.Anonymous.Post("/auth/login", testenv.JSON{"username": username, "password": password})
 }
 
 func failLogins(env *testenv.Env, username string, attemptCount int) {
 	for range attemptCount {
-		login(env, username, wrongPassword).RequireStatus(http.StatusUnauthorized)
+		postLogin(env, username, wrongPassword).RequireStatus(http.StatusUnauthorized)
 	}
 }
 

@@ -25,8 +25,8 @@ func TestLogin_AcceptsAccentedPasswordComposedOrDecomposed(t *testing.T) {
 	env := testenv.New(t)
 	username := createUserWithAccentedPassword(env)
 
-	login(env, username, accentedPassword).RequireStatus(http.StatusOK)
-	login(env, username, "1!"+strings.Repeat("e\u0301", 62)).RequireStatus(http.StatusOK)
+	postLogin(env, username, accentedPassword).RequireStatus(http.StatusOK)
+	postLogin(env, username, "1!"+strings.Repeat("e\u0301", 62)).RequireStatus(http.StatusOK)
 }
 
 func TestLogin_RejectsAccentedPasswordWithAnotherLastCharacter(t *testing.T) {
@@ -34,7 +34,7 @@ func TestLogin_RejectsAccentedPasswordWithAnotherLastCharacter(t *testing.T) {
 	env := testenv.New(t)
 	username := createUserWithAccentedPassword(env)
 
-	login(env, username, "1!"+strings.Repeat("\u00e9", 61)+"\u00e8").RequireStatus(http.StatusUnauthorized)
+	postLogin(env, username, "1!"+strings.Repeat("\u00e9", 61)+"\u00e8").RequireStatus(http.StatusUnauthorized)
 }
 
 func TestLogin_IgnoresCaseAndSurroundingSpacesOfUsername(t *testing.T) {
@@ -42,7 +42,7 @@ func TestLogin_IgnoresCaseAndSurroundingSpacesOfUsername(t *testing.T) {
 	env := testenv.New(t)
 	client := env.CreateLimitedUser()
 
-	login(env, " "+strings.ToUpper(client.User.Username)+" ", testenv.Password).RequireStatus(http.StatusOK)
+	postLogin(env, " "+strings.ToUpper(client.User.Username)+" ", testenv.Password).RequireStatus(http.StatusOK)
 }
 
 func TestLogin_ReturnsLockedAfterFiveFailures(t *testing.T) {
@@ -51,7 +51,7 @@ func TestLogin_ReturnsLockedAfterFiveFailures(t *testing.T) {
 	client := env.CreateLimitedUser()
 	failLogins(env, client.User.Username, 5)
 
-	failure := login(env, client.User.Username, testenv.Password).RequireError(http.StatusLocked)
+	failure := postLogin(env, client.User.Username, testenv.Password).RequireError(http.StatusLocked)
 
 	assert.WithinDuration(t, testenv.StartTime.Add(15*time.Minute), *failure.LockedUntil, 0)
 }
@@ -61,7 +61,7 @@ func TestLogin_ReportsUnlockTimeOnFifthFailure(t *testing.T) {
 	env := testenv.New(t)
 	failLogins(env, unknownUsername, 4)
 
-	assert.NotNil(t, login(env, unknownUsername, wrongPassword).RequireError(http.StatusUnauthorized).LockedUntil)
+	assert.NotNil(t, postLogin(env, unknownUsername, wrongPassword).RequireError(http.StatusUnauthorized).LockedUntil)
 }
 
 func TestLogin_AttemptDuringLockDoesNotExtendIt(t *testing.T) {
@@ -70,11 +70,11 @@ func TestLogin_AttemptDuringLockDoesNotExtendIt(t *testing.T) {
 	client := env.CreateLimitedUser()
 	failLogins(env, client.User.Username, 5)
 	env.Clock.Advance(14 * time.Minute)
-	login(env, client.User.Username, wrongPassword).RequireStatus(http.StatusLocked)
+	postLogin(env, client.User.Username, wrongPassword).RequireStatus(http.StatusLocked)
 
 	env.Clock.Advance(time.Minute)
 
-	login(env, client.User.Username, testenv.Password).RequireStatus(http.StatusOK)
+	postLogin(env, client.User.Username, testenv.Password).RequireStatus(http.StatusOK)
 }
 
 func TestLogin_SuccessClearsFailures(t *testing.T) {
@@ -86,7 +86,7 @@ func TestLogin_SuccessClearsFailures(t *testing.T) {
 
 	failLogins(env, client.User.Username, 4)
 
-	login(env, client.User.Username, testenv.Password).RequireStatus(http.StatusOK)
+	postLogin(env, client.User.Username, testenv.Password).RequireStatus(http.StatusOK)
 }
 
 func TestLogin_EvaluatesFiveOfFiftyConcurrentWrongPasswords(t *testing.T) {
@@ -94,7 +94,7 @@ func TestLogin_EvaluatesFiveOfFiftyConcurrentWrongPasswords(t *testing.T) {
 	env := testenv.New(t)
 	client := env.CreateLimitedUser()
 
-	counts := testenv.CountStatuses(50, func(int) testenv.Response { return login(env, client.User.Username, wrongPassword) })
+	counts := testenv.CountStatuses(50, func(int) testenv.Response { return postLogin(env, client.User.Username, wrongPassword) })
 
 	assert.Equal(t, map[int]int{http.StatusUnauthorized: 5, http.StatusLocked: 45}, counts)
 }
@@ -104,7 +104,7 @@ func TestLogin_LimitsFailuresPerIP(t *testing.T) {
 	env := testenv.New(t, map[string]string{"FAILED_LOGINS_PER_IP_HOUR": "2"})
 	failLogins(env, unknownUsername, 2)
 
-	assert.Equal(t, "too_many_attempts", login(env, "another", wrongPassword).RequireError(http.StatusTooManyRequests).Code)
+	assert.Equal(t, "too_many_attempts", postLogin(env, "another", wrongPassword).RequireError(http.StatusTooManyRequests).Code)
 }
 
 func TestLogin_DoesNotCountSuccessAgainstIP(t *testing.T) {
@@ -113,5 +113,5 @@ func TestLogin_DoesNotCountSuccessAgainstIP(t *testing.T) {
 	client := env.CreateLimitedUser()
 	client.Login()
 
-	login(env, client.User.Username, testenv.Password).RequireStatus(http.StatusOK)
+	postLogin(env, client.User.Username, testenv.Password).RequireStatus(http.StatusOK)
 }

@@ -16,8 +16,8 @@ func TestChangePassword_ReplacesPassword(t *testing.T) {
 
 	changePassword(client, testenv.Password, newPassword).RequireStatus(http.StatusNoContent)
 
-	login(env, client.User.Username, testenv.Password).RequireStatus(http.StatusUnauthorized)
-	login(env, client.User.Username, newPassword).RequireStatus(http.StatusOK)
+	postLogin(env, client.User.Username, testenv.Password).RequireStatus(http.StatusUnauthorized)
+	postLogin(env, client.User.Username, newPassword).RequireStatus(http.StatusOK)
 }
 
 func TestChangePassword_KeepsOnlyCurrentSession(t *testing.T) {
@@ -74,7 +74,7 @@ func TestChangePassword_CountsWrongPasswordTowardLockout(t *testing.T) {
 	}
 
 	changePassword(client, testenv.Password, newPassword).RequireStatus(http.StatusLocked)
-	login(env, client.User.Username, testenv.Password).RequireStatus(http.StatusLocked)
+	postLogin(env, client.User.Username, testenv.Password).RequireStatus(http.StatusLocked)
 }
 
 func TestPasswordConfirmation_GuardsEveryContactChangeAndDeletion(t *testing.T) {

@@ -18,8 +18,8 @@ func TestResetPassword_ReplacesPassword(t *testing.T) {
 
 	confirmReset(env, prepareReset(client)).RequireStatus(http.StatusNoContent)
 
-	login(env, client.User.Username, testenv.Password).RequireStatus(http.StatusUnauthorized)
-	login(env, client.User.Username, newPassword).RequireStatus(http.StatusOK)
+	postLogin(env, client.User.Username, testenv.Password).RequireStatus(http.StatusUnauthorized)
+	postLogin(env, client.User.Username, newPassword).RequireStatus(http.StatusOK)
 }
 
 func TestResetPassword_ClearsLockout(t *testing.T) {
@@ -30,7 +30,7 @@ func TestResetPassword_ClearsLockout(t *testing.T) {
 
 	confirmReset(env, prepareReset(client)).RequireStatus(http.StatusNoContent)
 
-	login(env, client.User.Username, newPassword).RequireStatus(http.StatusOK)
+	postLogin(env, client.User.Username, newPassword).RequireStatus(http.StatusOK)
 }
 
 func TestResetPassword_RevokesSessionsAndDeviceCredentials(t *testing.T) {

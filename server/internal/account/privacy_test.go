@@ -61,7 +61,7 @@ func TestAccountFlows_KeepPersonalDataOutOfLogsRedisAndErrors(t *testing.T) {
 	reset := prepareReset(client)
 	reset["dateOfBirth"] = "1900-01-02"
 	for _, response := range []testenv.Response{
-		login(env, client.User.Username, wrongPassword),
+		postLogin(env, client.User.Username, wrongPassword),
 		changePassword(client, wrongPassword, newPassword),
 		confirmReset(env, reset),
 		addHomePhone(client, getMobileNumber(client)),

@@ -28,15 +28,15 @@ const (
 	maxResyncBatchesPerRun = 4
 )
 
-// state is the row of feed_state.
-type state struct {
+// feedState is the row of feed_state.
+type feedState struct {
 	Cursor      string
 	ResyncAfter *string
 	CaughtUpAt  time.Time
 	IsFailing   bool
 }
 
-// Follower runs the feed.
+// Follower polls the feed and stores the changes that it names.
 type Follower struct {
 	DB     *gorm.DB
 	Clock  clockwork.Clock
@@ -50,13 +50,13 @@ type Follower struct {
 
 // RegisterJobs registers the periodic job and the retry jobs.
 func (f *Follower) RegisterJobs() {
-	f.Outbox.RegisterPeriodicJob(JobName, pollInterval, f.run)
+	f.Outbox.RegisterPeriodicJob(JobName, pollInterval, f.pollFeed)
 	f.registerRetryJobs()
 }
 
-// run records a failure in feed_state instead of returning it, and logs only the start and the end of an outage.
-func (f *Follower) run(ctx context.Context) error {
-	var current state
+// pollFeed records a failure in feed_state instead of returning it, and logs only the start and the end of an outage.
+func (f *Follower) pollFeed(ctx context.Context) error {
+	var current feedState
 	if err := f.DB.WithContext(ctx).Table("feed_state").Take(&current).Error; err != nil {
 		return err
 	}
@@ -73,7 +73,7 @@ func (f *Follower) run(ctx context.Context) error {
 	return f.saveState(ctx, current)
 }
 
-func (f *Follower) processPendingEvents(ctx context.Context, current *state) error {
+func (f *Follower) processPendingEvents(ctx context.Context, current *feedState) error {
 	startedAt := f.Clock.Now()
 	hasMore, err := f.applyPages(ctx, current)
 	if err != nil {
@@ -88,7 +88,7 @@ func (f *Follower) processPendingEvents(ctx context.Context, current *state) err
 	return nil
 }
 
-func (f *Follower) applyPages(ctx context.Context, current *state) (hasMore bool, err error) {
+func (f *Follower) applyPages(ctx context.Context, current *feedState) (hasMore bool, err error) {
 	for range maxPagesPerRun {
 		page, err := f.readPage(ctx, current)
 		if err != nil {
@@ -110,7 +110,7 @@ func (f *Follower) applyPages(ctx context.Context, current *state) (hasMore bool
 
 // readPage starts a resynchronization when the cursor is absent or refused. The newest cursor is
 // read before any record, so the feed reports every change that the resynchronization misses.
-func (f *Follower) readPage(ctx context.Context, current *state) (agency.FeedPage, error) {
+func (f *Follower) readPage(ctx context.Context, current *feedState) (agency.FeedPage, error) {
 	if current.Cursor != "" {
 		page, err := f.Agency.ReadFeed(ctx, current.Cursor)
 		if !errors.Is(err, agency.ErrCursorRefused) {
@@ -139,7 +139,7 @@ func (f *Follower) applyPage(ctx context.Context, page agency.FeedPage) error {
 }
 
 // continueResync refreshes the next batches of cases, and the open submissions after the last one.
-func (f *Follower) continueResync(ctx context.Context, current *state) error {
+func (f *Follower) continueResync(ctx context.Context, current *feedState) error {
 	if current.ResyncAfter == nil {
 		return nil
 	}
@@ -159,7 +159,7 @@ func (f *Follower) continueResync(ctx context.Context, current *state) error {
 	return nil
 }
 
-func (f *Follower) finishResync(ctx context.Context, current *state) error {
+func (f *Follower) finishResync(ctx context.Context, current *feedState) error {
 	if err := f.syncOpenSubmissions(ctx); err != nil {
 		return err
 	}
@@ -168,7 +168,7 @@ func (f *Follower) finishResync(ctx context.Context, current *state) error {
 	return nil
 }
 
-func (f *Follower) saveState(ctx context.Context, current state) error {
+func (f *Follower) saveState(ctx context.Context, current feedState) error {
 	return f.DB.WithContext(ctx).Exec("UPDATE feed_state SET cursor = ?, resync_after = ?, caught_up_at = ?, is_failing = ?",
 		current.Cursor, current.ResyncAfter, current.CaughtUpAt, current.IsFailing).Error
 }

@@ -60,8 +60,8 @@ func (h *Hub) Close() error {
 	return nil
 }
 
-// acquire counts a connection in running and starts the Hub's loops. It returns false after Close.
-func (h *Hub) acquire() bool {
+// registerConnection counts a connection in running and starts the Hub's loops. It returns false after Close.
+func (h *Hub) registerConnection() bool {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	if h.ctx.Err() != nil {

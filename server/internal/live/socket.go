@@ -74,12 +74,12 @@ func (s *socket) enqueueEvent(event Event) {
 
 // ServeSocket authenticates connection and writes its user's events until the peer, the session or the Hub ends.
 func (h *Hub) ServeSocket(connection *websocket.Conn) {
-	if !h.acquire() {
+	if !h.registerConnection() {
 		writeClose(connection, websocket.CloseGoingAway)
 		return
 	}
 	defer h.running.Done()
-	principal, err := h.authenticate(connection)
+	principal, err := h.authenticateConnection(connection)
 	if err != nil {
 		writeClose(connection, h.getCloseCode(err))
 		return
@@ -100,8 +100,8 @@ func (h *Hub) ServeSocket(connection *websocket.Conn) {
 	<-readerDone
 }
 
-// authenticate reads the first message. It records no session activity.
-func (h *Hub) authenticate(connection *websocket.Conn) (session.Principal, error) {
+// authenticateConnection reads the first message. It records no session activity.
+func (h *Hub) authenticateConnection(connection *websocket.Conn) (session.Principal, error) {
 	ctx, cancel := context.WithTimeout(h.ctx, authenticationTimeout)
 	defer cancel()
 	isInterrupted := make(chan struct{})

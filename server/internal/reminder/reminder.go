@@ -98,7 +98,7 @@ func (s *Service) applySchedules(tx *gorm.DB, lockedCases []cases.Case) error {
 	for index, cached := range lockedCases {
 		caseNumbers[index] = cached.CaseNumber
 	}
-	obligationsByCase, err := task.FindObligations(tx, caseNumbers)
+	deadlinesByCase, err := task.FindDeadlines(tx, caseNumbers)
 	if err != nil {
 		return err
 	}
@@ -106,7 +106,7 @@ func (s *Service) applySchedules(tx *gorm.DB, lockedCases []cases.Case) error {
 	var drafts []alert.Draft
 	nextDateByCase := make(map[string]*calendar.Date, len(lockedCases))
 	for _, cached := range lockedCases {
-		caseSchedule := computeSchedule(cached, obligationsByCase[cached.CaseNumber], now)
+		caseSchedule := computeSchedule(cached, deadlinesByCase[cached.CaseNumber], now)
 		drafts = append(drafts, caseSchedule.drafts...)
 		nextDateByCase[cached.CaseNumber] = caseSchedule.nextDate
 	}

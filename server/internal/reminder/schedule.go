@@ -29,13 +29,13 @@ type schedule struct {
 	nextDate *calendar.Date
 }
 
-func computeSchedule(cached cases.Case, obligations task.Obligations, now time.Time) schedule {
+func computeSchedule(cached cases.Case, deadlines task.Deadlines, now time.Time) schedule {
 	result := schedule{today: calendar.GetDate(now)}
 	result.addRenewal(cached)
-	for _, request := range obligations.Requests {
+	for _, request := range deadlines.Requests {
 		result.addRequest(cached, request)
 	}
-	if interview := obligations.Interview; interview != nil && interview.StartsAt.After(now) {
+	if interview := deadlines.Interview; interview != nil && interview.StartsAt.After(now) {
 		result.addInterview(cached, *interview)
 	}
 	return result

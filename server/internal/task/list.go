@@ -52,13 +52,13 @@ func (s *Service) ListTasks(ctx context.Context, userID uuid.UUID) (List, error)
 	for index, link := range links {
 		caseNumbers[index] = link.CaseNumber
 	}
-	obligationsByCase, err := FindObligations(s.DB.WithContext(ctx), caseNumbers)
+	deadlinesByCase, err := FindDeadlines(s.DB.WithContext(ctx), caseNumbers)
 	if err != nil {
 		return List{}, err
 	}
 	var tasks []Task
 	for _, link := range links {
-		tasks = append(tasks, buildTasks(link, obligationsByCase[link.CaseNumber], overview.Today)...)
+		tasks = append(tasks, buildTasks(link, deadlinesByCase[link.CaseNumber], overview.Today)...)
 	}
 	slices.SortFunc(tasks, func(left, right Task) int {
 		return cmp.Or(cmp.Compare(left.DueDate, right.DueDate), cmp.Compare(left.ID, right.ID))
@@ -66,16 +66,16 @@ func (s *Service) ListTasks(ctx context.Context, userID uuid.UUID) (List, error)
 	return List{Freshness: overview.Freshness, Tasks: tasks}, nil
 }
 
-func buildTasks(link cases.LinkedCase, obligations Obligations, today calendar.Date) []Task {
+func buildTasks(link cases.LinkedCase, deadlines Deadlines, today calendar.Date) []Task {
 	var tasks []Task
-	for _, request := range obligations.Requests {
+	for _, request := range deadlines.Requests {
 		tasks = append(tasks, Task{
 			ID: DocumentType + "-" + link.CaseNumber + "-" + request.ID, Type: DocumentType, Link: link,
 			DueDate: request.DueDate, State: cmp.Or(request.UploadStatus, OpenState), Request: &request,
 		})
 	}
 	// The record does not say whether a past interview took place, so it is never shown as overdue.
-	if interview := obligations.Interview; interview != nil && calendar.GetDate(interview.StartsAt) >= today {
+	if interview := deadlines.Interview; interview != nil && calendar.GetDate(interview.StartsAt) >= today {
 		tasks = append(tasks, Task{
 			ID: InterviewType + "-" + link.CaseNumber, Type: InterviewType, Link: link,
 			DueDate: calendar.GetDate(interview.StartsAt), State: OpenState, Interview: interview,

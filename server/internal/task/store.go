@@ -21,8 +21,8 @@ const (
 	earliestDueDate    = calendar.Date("1900-01-01")
 )
 
-// update collects the differences between the stored obligations and the agency's records.
-type update struct {
+// deadlineDiff collects the differences between the stored deadlines and the agency's records.
+type deadlineDiff struct {
 	now                    time.Time
 	changedRequests        []DocumentRequest
 	closedRequests         []DocumentRequest
@@ -40,20 +40,20 @@ func (s *Service) StoreChanges(tx *gorm.DB, changes []cases.Change) error {
 			cachedNumbers = append(cachedNumbers, change.Current.CaseNumber)
 		}
 	}
-	storedByCase, err := FindObligations(tx, cachedNumbers)
+	storedByCase, err := FindDeadlines(tx, cachedNumbers)
 	if err != nil {
 		return err
 	}
-	pending := update{now: s.Cases.Clock.Now()}
+	diff := deadlineDiff{now: s.Cases.Clock.Now()}
 	for _, change := range changes {
 		stored := storedByCase[change.Current.CaseNumber]
-		pending.compareRequests(change, stored.Requests)
-		pending.compareInterview(change, stored.Interview)
+		diff.compareRequests(change, stored.Requests)
+		diff.compareInterview(change, stored.Interview)
 	}
-	if err := pending.writeRows(tx); err != nil {
+	if err := diff.writeRows(tx); err != nil {
 		return err
 	}
-	return s.Alerts.CreateCaseAlerts(tx, pending.drafts)
+	return s.Alerts.CreateCaseAlerts(tx, diff.drafts)
 }
 
 // listValidRequests omits what cannot be stored, so that one malformed request does not stop the sync.
@@ -79,11 +79,11 @@ func findRequest(requests []DocumentRequest, requestID string) *DocumentRequest 
 	return &requests[index]
 }
 
-func (u *update) compareRequests(change cases.Change, storedRequests []DocumentRequest) {
+func (d *deadlineDiff) compareRequests(change cases.Change, storedRequests []DocumentRequest) {
 	requests := listValidRequests(change.Record)
 	for _, stored := range storedRequests {
 		if findRequest(requests, stored.ID) == nil {
-			u.closedRequests = append(u.closedRequests, stored)
+			d.closedRequests = append(d.closedRequests, stored)
 		}
 	}
 	for _, request := range requests {
@@ -91,58 +91,58 @@ func (u *update) compareRequests(change cases.Change, storedRequests []DocumentR
 		if stored != nil && stored.DueDate == request.DueDate && stored.DocType == request.DocType {
 			continue
 		}
-		request.AnnouncedDate = calendar.GetDate(u.now)
-		u.changedRequests = append(u.changedRequests, request)
+		request.AnnouncedDate = calendar.GetDate(d.now)
+		d.changedRequests = append(d.changedRequests, request)
 		isAnswered := stored != nil && stored.UploadID != nil
 		if change.Previous != nil && !isAnswered {
 			dedupeKey := fmt.Sprintf("request:%s:%s:%d", request.CaseNumber, request.ID, change.Current.Version)
-			u.drafts = append(u.drafts, request.BuildDraft(change.Current.Program, dedupeKey))
+			d.drafts = append(d.drafts, request.BuildDraft(change.Current.Program, dedupeKey))
 		}
 	}
 }
 
-func (u *update) compareInterview(change cases.Change, stored *Interview) {
+func (d *deadlineDiff) compareInterview(change cases.Change, stored *Interview) {
 	scheduled := change.Record.Interview
 	if scheduled == nil || scheduled.StartsAt.IsZero() {
 		if stored != nil {
-			u.canceledInterviewCases = append(u.canceledInterviewCases, stored.CaseNumber)
+			d.canceledInterviewCases = append(d.canceledInterviewCases, stored.CaseNumber)
 		}
 		return
 	}
 	// PostgreSQL drops nanoseconds, which would make an unchanged time compare as moved.
 	interview := Interview{
 		CaseNumber: change.Current.CaseNumber, StartsAt: scheduled.StartsAt.Truncate(time.Second),
-		Phone: scheduled.Phone, AnnouncedDate: calendar.GetDate(u.now),
+		Phone: scheduled.Phone, AnnouncedDate: calendar.GetDate(d.now),
 	}
 	if stored != nil && stored.StartsAt.Equal(interview.StartsAt) {
 		if stored.Phone != interview.Phone {
 			interview.AnnouncedDate = stored.AnnouncedDate
-			u.changedInterviews = append(u.changedInterviews, interview)
+			d.changedInterviews = append(d.changedInterviews, interview)
 		}
 		return
 	}
-	u.changedInterviews = append(u.changedInterviews, interview)
-	if change.Previous != nil && interview.StartsAt.After(u.now) {
+	d.changedInterviews = append(d.changedInterviews, interview)
+	if change.Previous != nil && interview.StartsAt.After(d.now) {
 		dedupeKey := fmt.Sprintf("interview:%s:%d", interview.CaseNumber, change.Current.Version)
-		u.drafts = append(u.drafts, interview.BuildDraft(change.Current.Program, dedupeKey))
+		d.drafts = append(d.drafts, interview.BuildDraft(change.Current.Program, dedupeKey))
 	}
 }
 
-func (u *update) writeRows(tx *gorm.DB) error {
-	for batch := range slices.Chunk(u.closedRequests, writeBatchSize) {
+func (d *deadlineDiff) writeRows(tx *gorm.DB) error {
+	for batch := range slices.Chunk(d.closedRequests, writeBatchSize) {
 		if err := tx.Delete(&batch).Error; err != nil {
 			return err
 		}
 	}
-	if len(u.canceledInterviewCases) > 0 {
-		if err := tx.Where("case_number IN ?", u.canceledInterviewCases).Delete(&Interview{}).Error; err != nil {
+	if len(d.canceledInterviewCases) > 0 {
+		if err := tx.Where("case_number IN ?", d.canceledInterviewCases).Delete(&Interview{}).Error; err != nil {
 			return err
 		}
 	}
-	if err := upsertRows(tx, u.changedRequests); err != nil {
+	if err := upsertRows(tx, d.changedRequests); err != nil {
 		return err
 	}
-	return upsertRows(tx, u.changedInterviews)
+	return upsertRows(tx, d.changedInterviews)
 }
 
 func upsertRows[T any](tx *gorm.DB, rows []T) error {

@@ -42,8 +42,8 @@ type Interview struct {
 	AnnouncedDate calendar.Date
 }
 
-// Obligations are what the agency asks of one case, besides its renewal.
-type Obligations struct {
+// Deadlines are the document requests and the interview of one case. Its renewal dates are in cases.Case.
+type Deadlines struct {
 	Requests  []DocumentRequest
 	Interview *Interview
 }
@@ -59,11 +59,11 @@ const requestsSQL = `
 	) AS answer ON true
 	WHERE document_requests.case_number IN ?`
 
-// FindObligations returns the obligations of caseNumbers, by case number. The caller checks access.
-func FindObligations(tx *gorm.DB, caseNumbers []string) (map[string]Obligations, error) {
-	obligationsByCase := map[string]Obligations{}
+// FindDeadlines returns the deadlines of caseNumbers, by case number. The caller checks access.
+func FindDeadlines(tx *gorm.DB, caseNumbers []string) (map[string]Deadlines, error) {
+	deadlinesByCase := map[string]Deadlines{}
 	if len(caseNumbers) == 0 {
-		return obligationsByCase, nil
+		return deadlinesByCase, nil
 	}
 	var requests []DocumentRequest
 	if err := tx.Raw(requestsSQL, caseNumbers).Scan(&requests).Error; err != nil {
@@ -74,14 +74,14 @@ func FindObligations(tx *gorm.DB, caseNumbers []string) (map[string]Obligations,
 		return nil, err
 	}
 	for _, interview := range interviews {
-		obligationsByCase[interview.CaseNumber] = Obligations{Interview: &interview}
+		deadlinesByCase[interview.CaseNumber] = Deadlines{Interview: &interview}
 	}
 	for _, request := range requests {
-		obligations := obligationsByCase[request.CaseNumber]
-		obligations.Requests = append(obligations.Requests, request)
-		obligationsByCase[request.CaseNumber] = obligations
+		deadlines := deadlinesByCase[request.CaseNumber]
+		deadlines.Requests = append(deadlines.Requests, request)
+		deadlinesByCase[request.CaseNumber] = deadlines
 	}
-	return obligationsByCase, nil
+	return deadlinesByCase, nil
 }
 
 // GetRenewalDeadline returns the agency's due date if it precedes the end of the certification

@@ -15,13 +15,13 @@ import (
 // drainTimeout allows for the redispatch of jobs that Redis lost, and for their retry delays.
 const drainTimeout = 3 * time.Minute
 
-// tally compares expected items with those that exist.
-type tally struct {
+// itemCounts compares expected items with those that exist.
+type itemCounts struct {
 	expectedCount, lostCount, duplicatedCount int
 }
 
 // addItems expects each of expectedKeys once in actualKeys, and counts every other actual key as a duplicate.
-func (t *tally) addItems(expectedKeys, actualKeys []string) {
+func (c *itemCounts) addItems(expectedKeys, actualKeys []string) {
 	isPresent := map[string]bool{}
 	for _, key := range actualKeys {
 		isPresent[key] = true
@@ -32,17 +32,17 @@ func (t *tally) addItems(expectedKeys, actualKeys []string) {
 			presentCount++
 		}
 	}
-	t.expectedCount += len(expectedKeys)
-	t.lostCount += len(expectedKeys) - presentCount
-	t.duplicatedCount += len(actualKeys) - presentCount
+	c.expectedCount += len(expectedKeys)
+	c.lostCount += len(expectedKeys) - presentCount
+	c.duplicatedCount += len(actualKeys) - presentCount
 }
 
-func (t tally) String() string {
-	return fmt.Sprintf("%d expected, %d lost, %d duplicated", t.expectedCount, t.lostCount, t.duplicatedCount)
+func (c itemCounts) String() string {
+	return fmt.Sprintf("%d expected, %d lost, %d duplicated", c.expectedCount, c.lostCount, c.duplicatedCount)
 }
 
 type outcome struct {
-	submissions, alerts tally
+	submissions, alerts itemCounts
 	// SMTP has no idempotency key, so an email is sent at least once and a repeat is no failure.
 	lostEmailCount, repeatedEmailCount int
 	// repeatedDeliveryCount counts the requests that the agency recognized by their submissionId.

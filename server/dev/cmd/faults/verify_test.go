@@ -6,11 +6,11 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestTally_CountsLostAndDuplicatedItems(t *testing.T) {
+func TestAddItems_CountsLostAndDuplicatedItems(t *testing.T) {
 	t.Parallel()
-	var result tally
+	var result itemCounts
 
 	result.addItems([]string{"once", "twice", "absent"}, []string{"twice", "once", "twice", "unexpected"})
 
-	assert.Equal(t, tally{expectedCount: 3, lostCount: 1, duplicatedCount: 2}, result)
+	assert.Equal(t, itemCounts{expectedCount: 3, lostCount: 1, duplicatedCount: 2}, result)
 }
