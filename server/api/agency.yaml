@@ -113,6 +113,9 @@ paths:
     post:
       operationId: verifyIdentity
       summary: Check the answers to a challenge
+      description: >-
+        Correct answers must not end the challenge. The server sends them again
+        when the case lookup that follows has failed.
       requestBody:
         required: true
         content:
