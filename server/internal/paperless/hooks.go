@@ -5,7 +5,6 @@ import (
 	"gorm.io/gorm"
 
 	"bluebonnetbenefits.org/server/internal/account"
-	"bluebonnetbenefits.org/server/internal/alert"
 	"bluebonnetbenefits.org/server/internal/cases"
 	"bluebonnetbenefits.org/server/internal/locale"
 )
@@ -13,10 +12,10 @@ import (
 var (
 	disabledNotice = locale.Text{
 		English: "Paperless is off. Your letters will come by mail.",
-		Spanish: "Sus cartas vuelven a llegar por correo postal.",
+		Spanish: "Desactivamos las cartas sin papel. Sus cartas vuelven a llegar por correo postal.",
 	}
 	caseRemovedNotice = locale.Text{
-		English: "A case left your account. Its letters will come by mail.",
+		English: "A case is no longer in your account. Its letters will come by mail.",
 		Spanish: "Un caso ya no aparece en su cuenta. Las cartas de ese caso vuelven a llegar por correo postal.",
 	}
 )
@@ -84,7 +83,7 @@ func (s *Service) enqueueAffectedCases(tx *gorm.DB, links []cases.CaseLink) ([]u
 	if len(userIDs) == 0 {
 		return nil, nil
 	}
-	if err := alert.LockUsers(tx, userIDs...); err != nil {
+	if err := account.LockUsers(tx, userIDs...); err != nil {
 		return nil, err
 	}
 	var paperlessUserIDs []uuid.UUID

@@ -41,9 +41,9 @@ const updateNextDatesSQL = `
 
 // Service creates reminders.
 type Service struct {
-	DB    *gorm.DB
-	Clock clockwork.Clock
-	Tasks *task.Service
+	DB     *gorm.DB
+	Clock  clockwork.Clock
+	Alerts *alert.Service
 }
 
 // SendDueReminders processes every case whose next reminder is due, one batch per transaction.
@@ -98,7 +98,7 @@ func (s *Service) applySchedules(tx *gorm.DB, lockedCases []cases.Case) error {
 	for index, cached := range lockedCases {
 		caseNumbers[index] = cached.CaseNumber
 	}
-	obligationsByCase, err := task.FindObligations(tx, caseNumbers)
+	deadlinesByCase, err := task.FindDeadlines(tx, caseNumbers)
 	if err != nil {
 		return err
 	}
@@ -106,7 +106,7 @@ func (s *Service) applySchedules(tx *gorm.DB, lockedCases []cases.Case) error {
 	var drafts []alert.Draft
 	nextDateByCase := make(map[string]*calendar.Date, len(lockedCases))
 	for _, cached := range lockedCases {
-		caseSchedule := computeSchedule(cached, obligationsByCase[cached.CaseNumber], now)
+		caseSchedule := computeSchedule(cached, deadlinesByCase[cached.CaseNumber], now)
 		drafts = append(drafts, caseSchedule.drafts...)
 		nextDateByCase[cached.CaseNumber] = caseSchedule.nextDate
 	}
@@ -117,5 +117,5 @@ func (s *Service) applySchedules(tx *gorm.DB, lockedCases []cases.Case) error {
 	if err := tx.Exec(updateNextDatesSQL, string(encodedNextDates)).Error; err != nil {
 		return err
 	}
-	return s.Tasks.CreateCaseAlerts(tx, drafts)
+	return s.Alerts.CreateCaseAlerts(tx, drafts)
 }
