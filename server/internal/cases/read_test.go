@@ -132,3 +132,21 @@ func TestRefreshCases_AppliesARevocationInAMalformedRecord(t *testing.T) {
 
 	assert.False(t, representative.ListCases().Items[0].Verified)
 }
+
+func TestRefreshCases_KeepsARevocationInAMalformedRecordWhenAnOlderRecordArrives(t *testing.T) {
+	t.Parallel()
+	env, proxy := testenv.NewWithAgencyProxy(t)
+	household := env.CreateHousehold()
+	caseNumber := household.CaseNumbers[0]
+	representative := env.CreateFullAccessUser(household.Representative, caseNumber)
+	env.PatchCase(caseNumber, testenv.JSON{"status": "pending"})
+	olderRecords, err := env.App.Cases.Agency.LookupCases(t.Context(), []string{caseNumber})
+	require.NoError(t, err)
+	env.PatchCase(caseNumber, testenv.JSON{"status": "unknown", "representativeAuthorized": false})
+	env.RefreshCases(caseNumber)
+	proxy.SetResponse("/cases/lookup", http.StatusOK, testenv.JSON{"items": olderRecords})
+
+	env.RefreshCases(caseNumber)
+
+	assert.False(t, representative.ListCases().Items[0].Verified)
+}

@@ -57,8 +57,9 @@ func storePartialRecords(tx *gorm.DB, records []agency.CaseRecord) ([]agency.Cas
 			completeRecords = append(completeRecords, record)
 			continue
 		}
-		people := Case{SelfPersonIDs: record.ListSelfPersonIDs(), RepresentativeIDs: record.RepresentativeIDs}
-		err := tx.Select("self_person_ids", "representative_ids").Where("case_number = ? AND version < ?", record.CaseNumber, record.Version).Updates(&people).Error
+		// Version - 1 excludes every older record, which could undo a revocation, and admits a corrected one.
+		people := Case{Version: record.Version - 1, SelfPersonIDs: record.ListSelfPersonIDs(), RepresentativeIDs: record.RepresentativeIDs}
+		err := tx.Select("version", "self_person_ids", "representative_ids").Where("case_number = ? AND version < ?", record.CaseNumber, record.Version).Updates(&people).Error
 		if err != nil {
 			return nil, err
 		}
