@@ -4,6 +4,7 @@ import {
   getCard,
   getChannelSwitch,
   getFirstPageLabel,
+  listItems,
   openAlerts,
   openPaperless,
   sendLetter,
@@ -51,9 +52,15 @@ test('shows Letters and the Letter viewer', async ({
   capture,
   page,
 }) => {
-  await app.signIn(await createAccountWithLetters(backend));
+  const account = await createAccountWithLetters(backend);
+  const [request, renewal, decision] = await listItems(
+    backend,
+    account,
+    '/letters',
+  );
+  await app.signIn(account);
   await app.openTile('letters');
-  await getCard(app, REQUEST_TITLE).click();
+  await getCard(app, request.title).click();
   await expect(getFirstPageLabel(app)).toBeVisible();
   await capture('letter-request');
   await app.tap('letter.fullScreen');
@@ -64,7 +71,7 @@ test('shows Letters and the Letter viewer', async ({
   await capture('letters');
 
   const failRequests = await holdRequests(page, '/letters/*/pdf');
-  await getCard(app, RENEWAL_TITLE).click();
+  await getCard(app, renewal.title).click();
   await captureLoadingAndError({ app, capture }, 'letter', failRequests);
   await page.route('**/api/letters/*/pdf', route =>
     route.fulfill({ contentType: 'application/pdf', body: 'truncated' }),
@@ -78,7 +85,7 @@ test('shows Letters and the Letter viewer', async ({
   await app.setOffline(true);
   await app.expectText('states.offlineTitle');
   await capture('letters-offline');
-  await getCard(app, DECISION_TITLE).click();
+  await getCard(app, decision.title).click();
   await app.expectText('errors.letter_needs_connection');
   await capture('letter-offline');
   await app.goBack();

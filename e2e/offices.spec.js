@@ -128,3 +128,16 @@ test('keeps no search for an offline restart', async ({
 
   await app.expectText('states.unreachableTitle');
 });
+
+test('shows the hours in Spanish to a reader of Spanish', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.tap('welcome.otherLanguage');
+  await app.getControl('button', 'Buscar una oficina').click();
+
+  await page.getByRole('textbox').fill('78702');
+
+  await expect(getNearestOffice(app)).toContainText('Lun a vie');
+});

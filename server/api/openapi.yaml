@@ -1419,7 +1419,9 @@ components:
         id: { type: string }
         caseNumber: { type: string }
         program: { $ref: '#/components/schemas/Program' }
-        title: { type: string }
+        title:
+          type: string
+          description: The agency's title, or for a standard notice and a user whose language is es, a Spanish one.
         noticeType: { $ref: '#/components/schemas/NoticeType' }
         requestId:
           type: string
@@ -1521,6 +1523,9 @@ components:
         lng: { type: number, format: double }
         zip: { type: string }
         hours: { type: string }
+        spanishHours:
+          type: string
+          description: Absent unless the directory has the hours in Spanish.
         phone: { type: string }
         distanceMiles: { type: number, format: double }
     SearchOrigin:

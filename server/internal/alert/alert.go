@@ -40,6 +40,7 @@ type Parameters struct {
 	FailureCode    string         `json:"failureCode,omitempty"`
 	LetterID       string         `json:"letterId,omitempty"`
 	LetterTitle    string         `json:"letterTitle,omitempty"`
+	FormNumber     string         `json:"formNumber,omitempty"`
 	RequestID      string         `json:"requestId,omitempty"`
 	UploadID       *uuid.UUID     `json:"uploadId,omitempty"`
 	ReportID       *uuid.UUID     `json:"reportId,omitempty"`

@@ -6,6 +6,7 @@ import (
 
 	"bluebonnetbenefits.org/server/internal/calendar"
 	"bluebonnetbenefits.org/server/internal/locale"
+	"bluebonnetbenefits.org/server/internal/notice"
 )
 
 // Render returns the title and the body that the app shows.
@@ -26,7 +27,7 @@ func (a Alert) Render(language locale.Language) (title, body string) {
 		texts := cmp.Or(textsByCaseStatus[parameters.CaseStatus], otherStatusTexts)
 		return texts.title.Render(language, program), texts.body.Render(language)
 	case NewLetter:
-		return newLetterTitle.Render(language), parameters.LetterTitle
+		return newLetterTitle.Render(language), notice.GetTitle(parameters.FormNumber, parameters.LetterTitle, language)
 	case UploadReceived:
 		return receivedTexts.title.Render(language, getSubmissionName(parameters).Render(language)),
 			receivedTexts.body.Render(language, parameters.ConfirmationNo)

@@ -4,6 +4,7 @@ import (
 	"context"
 	"testing"
 
+	"github.com/pressly/goose/v3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
@@ -11,7 +12,9 @@ import (
 
 	"bluebonnetbenefits.org/server/internal/config"
 	"bluebonnetbenefits.org/server/internal/database"
+	"bluebonnetbenefits.org/server/internal/office"
 	"bluebonnetbenefits.org/server/internal/testenv"
+	"bluebonnetbenefits.org/server/migrations"
 )
 
 func openDatabase(t *testing.T, databaseURL string) *gorm.DB {
@@ -24,15 +27,35 @@ func openDatabase(t *testing.T, databaseURL string) *gorm.DB {
 func TestMigrate_SucceedsInEveryConcurrentCall(t *testing.T) {
 	t.Parallel()
 	databaseURL := testenv.CreateUnmigratedDatabase(t)
-	var migrations errgroup.Group
+	var calls errgroup.Group
 
 	for range 4 {
 		db := openDatabase(t, databaseURL)
-		migrations.Go(func() error { return database.Migrate(t.Context(), db) })
+		calls.Go(func() error { return database.Migrate(t.Context(), db) })
 	}
 
-	require.NoError(t, migrations.Wait())
+	require.NoError(t, calls.Wait())
 	assert.NoError(t, database.RequireMigrated(t.Context(), openDatabase(t, databaseURL)))
+}
+
+func TestMigrate_KeepsTheOfficesOfSchemaVersion9(t *testing.T) {
+	t.Parallel()
+	db := openDatabase(t, testenv.CreateUnmigratedDatabase(t))
+	pool, err := db.DB()
+	require.NoError(t, err)
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files)
+	require.NoError(t, err)
+	_, err = provider.UpTo(t.Context(), 9)
+	require.NoError(t, err)
+	require.NoError(t, db.Exec("INSERT INTO offices VALUES ('1', 'East', 'agency', '1 Main St', '78702', 'Mon–Fri', '', 30, -97)").Error)
+
+	require.NoError(t, database.Migrate(t.Context(), db))
+
+	var offices []office.Office
+	require.NoError(t, db.Find(&offices).Error)
+	assert.Equal(t, []office.Office{{
+		ID: "1", Name: "East", Kind: "agency", Address: "1 Main St", ZIP: "78702", Hours: "Mon–Fri", Position: office.Position{Lat: 30, Lng: -97},
+	}}, offices)
 }
 
 func TestRequireMigrated_NamesTheCommandToRun(t *testing.T) {

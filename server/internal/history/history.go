@@ -31,6 +31,7 @@ type Entry struct {
 	OccurredAt   time.Time
 	CaseStatus   string
 	Title        string
+	FormNumber   string
 	DocType      string
 	UploadStatus string
 	Category     string
@@ -58,14 +59,14 @@ type statusChange struct {
 
 const entriesSQL = `
 	SELECT status || '-' || extract(epoch FROM changed_at) AS id, 'status_change' AS type, changed_at AS occurred_at,
-		status AS case_status, '' AS title, '' AS doc_type, '' AS upload_status, '' AS category, '' AS report_status
+		status AS case_status, '' AS title, '' AS form_number, '' AS doc_type, '' AS upload_status, '' AS category, '' AS report_status
 	FROM status_changes WHERE case_number = ?
 	UNION ALL
-	SELECT id, 'letter', sent_at, '', title, '', '', '', '' FROM letters WHERE case_number = ?
+	SELECT id, 'letter', sent_at, '', title, form_number, '', '', '', '' FROM letters WHERE case_number = ?
 	UNION ALL
-	SELECT id::text, 'upload', created_at, '', '', doc_type, status, '', '' FROM (?) AS uploads
+	SELECT id::text, 'upload', created_at, '', '', '', doc_type, status, '', '' FROM (?) AS uploads
 	UNION ALL
-	SELECT id::text, 'report', submitted_at, '', '', '', '', category, status FROM (?) AS reports`
+	SELECT id::text, 'report', submitted_at, '', '', '', '', '', category, status FROM (?) AS reports`
 
 // The window covers every entry, because the cursor's condition applies outside this query.
 const countedEntriesSQL = `

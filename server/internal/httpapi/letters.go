@@ -8,6 +8,8 @@ import (
 
 	"bluebonnetbenefits.org/server/internal/calendar"
 	"bluebonnetbenefits.org/server/internal/letter"
+	"bluebonnetbenefits.org/server/internal/locale"
+	"bluebonnetbenefits.org/server/internal/notice"
 )
 
 // letterPDFResponse replaces the generated response, which copies the whole body into Fiber's buffer.
@@ -17,22 +19,26 @@ func (content letterPDFResponse) VisitGetLetterPdfResponse(c *fiber.Ctx) error {
 	return c.Type("pdf").SendStream(bytes.NewReader(content), len(content))
 }
 
-func convertLetter(stored letter.Letter) Letter {
+func convertLetter(stored letter.Letter, language locale.Language) Letter {
 	return Letter{
-		ID: stored.ID, CaseNumber: stored.CaseNumber, Program: Program(stored.Program), Title: stored.Title,
-		NoticeType: NoticeType(stored.GetNoticeType()), RequestID: omitZero(stored.RequestID),
+		ID: stored.ID, CaseNumber: stored.CaseNumber, Program: Program(stored.Program),
+		Title:      notice.GetTitle(stored.FormNumber, stored.Title, language),
+		NoticeType: NoticeType(notice.GetType(stored.FormNumber)), RequestID: omitZero(stored.RequestID),
 		SentAt: calendar.GetDate(stored.SentAt), Read: stored.IsRead,
 	}
 }
 
 func (h handlers) ListLetters(ctx context.Context, request ListLettersRequestObject) (ListLettersResponseObject, error) {
-	list, err := h.Letters.ListLetters(ctx, getPrincipal(ctx), getValue(request.Params.CaseNumber), request.Params.Cursor)
-	return ListLetters200JSONResponse{Items: mapSlice(list.Items, convertLetter), NextCursor: list.NextCursor, Stale: list.IsStale, SyncedAt: list.SyncedAt}, err
+	principal := getPrincipal(ctx)
+	list, err := h.Letters.ListLetters(ctx, principal, getValue(request.Params.CaseNumber), request.Params.Cursor)
+	items := mapSlice(list.Items, func(stored letter.Letter) Letter { return convertLetter(stored, principal.Language) })
+	return ListLetters200JSONResponse{Items: items, NextCursor: list.NextCursor, Stale: list.IsStale, SyncedAt: list.SyncedAt}, err
 }
 
 func (h handlers) GetLetter(ctx context.Context, request GetLetterRequestObject) (GetLetterResponseObject, error) {
-	stored, err := h.Letters.GetLetter(ctx, getPrincipal(ctx), request.ID)
-	return GetLetter200JSONResponse(convertLetter(stored)), err
+	principal := getPrincipal(ctx)
+	stored, err := h.Letters.GetLetter(ctx, principal, request.ID)
+	return GetLetter200JSONResponse(convertLetter(stored, principal.Language)), err
 }
 
 func (h handlers) GetLetterPdf(ctx context.Context, request GetLetterPdfRequestObject) (GetLetterPdfResponseObject, error) {

@@ -10,7 +10,7 @@ import (
 func convertOfficeMatch(match office.Match) Office {
 	return Office{
 		ID: match.ID, Name: match.Name, Kind: OfficeKind(match.Kind), Address: match.Address, Zip: match.ZIP,
-		Hours: match.Hours, Phone: match.Phone, Lat: match.Lat, Lng: match.Lng,
+		Hours: match.Hours, SpanishHours: omitZero(match.SpanishHours), Phone: match.Phone, Lat: match.Lat, Lng: match.Lng,
 		DistanceMiles: math.Round(match.DistanceMiles*100) / 100,
 	}
 }

@@ -19,10 +19,6 @@ import (
 	"bluebonnetbenefits.org/server/internal/session"
 )
 
-var noticeTypeByFormNumber = map[string]string{
-	"H1020": "information_request", "TF0001": "case_action", "H1830-R": "renewal", "H1830-I": "interview",
-}
-
 // Letter is a stored letter as one user sees it.
 type Letter struct {
 	ID         string
@@ -33,14 +29,6 @@ type Letter struct {
 	RequestID  string
 	SentAt     time.Time
 	IsRead     bool
-}
-
-// GetNoticeType classifies the letter by its form number.
-func (l Letter) GetNoticeType() string {
-	if noticeType, ok := noticeTypeByFormNumber[l.FormNumber]; ok {
-		return noticeType
-	}
-	return "other"
 }
 
 // List is a page of letters and the freshness of their cases.

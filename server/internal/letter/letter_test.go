@@ -61,6 +61,27 @@ func TestGetLetter_DerivesTheNoticeTypeFromTheFormNumber(t *testing.T) {
 	}
 }
 
+func TestLetterTitle_IsSpanishOnlyForAStandardForm(t *testing.T) {
+	t.Parallel()
+	for formNumber, expectedTitle := range map[string]string{"H1020": "Solicitud de información", "H1003": "Notice"} {
+		t.Run(formNumber, func(t *testing.T) {
+			t.Parallel()
+			env := testenv.New(t)
+			holder, household := env.CreateCaseHolder()
+			casePath := "/cases/" + household.CaseNumbers[0]
+			holder.SendJSON(http.MethodPatch, "/me", testenv.JSON{"language": "es"}).RequireStatus(http.StatusOK)
+			env.Clock.Advance(time.Minute)
+
+			env.CallStandin(http.MethodPost, "/dev"+casePath+"/letters", testenv.JSON{"title": "Notice", "formNumber": formNumber}).RequireStatus(http.StatusCreated)
+			env.PollFeed()
+
+			assert.Equal(t, expectedTitle, listLetters(holder, "").Items[0].Title)
+			assert.Equal(t, expectedTitle, testenv.Decode[httpapi.AlertList](holder.Get("/alerts"), http.StatusOK).Items[0].Body)
+			assert.Equal(t, &expectedTitle, testenv.Decode[httpapi.CaseHistory](holder.Get(casePath+"/history"), http.StatusOK).Items[0].Title)
+		})
+	}
+}
+
 func TestListLetters_PagesNewestFirst(t *testing.T) {
 	t.Parallel()
 	letters, expectedIDs := make([]agency.Letter, 55), make([]string, 55)

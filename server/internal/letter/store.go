@@ -32,7 +32,7 @@ const replaceLettersSQL = `
 	INSERT INTO letters (id, case_number, title, form_number, request_id, sent_at)
 	SELECT id, "caseNumber", title, coalesce("formNumber", ''), coalesce("requestId", ''), "sentAt" FROM incoming
 	ON CONFLICT (id) DO NOTHING
-	RETURNING id, case_number, title`
+	RETURNING id, case_number, title, form_number`
 
 // StoreLetters is a cases.Service AfterChange hook. For each new letter it schedules the PDF's download
 // and, unless this is the case's first sync, alerts everyone who may see the case.
@@ -84,7 +84,7 @@ func buildDrafts(changes []cases.Change, newLetters []Letter) []alert.Draft {
 		if !isFirstSync[letter.CaseNumber] {
 			drafts = append(drafts, alert.Draft{
 				Type: alert.NewLetter, DedupeKey: "letter:" + letter.ID, CaseNumber: letter.CaseNumber,
-				Parameters: alert.Parameters{LetterID: letter.ID, LetterTitle: letter.Title},
+				Parameters: alert.Parameters{LetterID: letter.ID, LetterTitle: letter.Title, FormNumber: letter.FormNumber},
 			})
 		}
 	}

@@ -31,6 +31,7 @@ var (
 		"city": "city", "state": "state",
 		"zip": "zip", "zipcode": "zip", "postalcode": "zip",
 		"hours": "hours", "officehours": "hours",
+		"spanishhours": "spanish_hours", "hoursspanish": "spanish_hours", "horario": "spanish_hours",
 		"phone": "phone", "phonenumber": "phone", "telephone": "phone",
 		"lat": "lat", "latitude": "lat",
 		"lng": "lng", "lon": "lng", "long": "lng", "longitude": "lng",

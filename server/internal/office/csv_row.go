@@ -48,7 +48,7 @@ func parseRow(line int, columns header, record []string) (Office, error) {
 	r := &row{line: line, columns: columns, record: record}
 	office := Office{
 		ID: r.getText("id"), Name: r.requireText("name"), Kind: r.parseKind(),
-		Address: r.parseAddress(), Hours: r.getText("hours"), Phone: r.parsePhone(),
+		Address: r.parseAddress(), Hours: r.getText("hours"), SpanishHours: r.getText("spanish_hours"), Phone: r.parsePhone(),
 	}
 	office.ZIP, office.Position = r.parseLocation()
 	if office.ID == "" {

@@ -56,6 +56,13 @@ func TestParseFile_ReadsSpreadsheetVariants(t *testing.T) {
 	}
 }
 
+func TestParseFile_ReadsSpanishHours(t *testing.T) {
+	t.Parallel()
+	for _, label := range []string{"spanish_hours", "Hours (Spanish)", "Horario"} {
+		assert.Equal(t, "Lun a vie", parseOneOffice(t, label+","+headerLine+"Lun a vie,"+officeLine).SpanishHours, label)
+	}
+}
+
 func TestParseFile_NormalizesPhoneFormats(t *testing.T) {
 	t.Parallel()
 	for _, phone := range []string{"(512) 555-0142", "+1 512.555.0142", "15125550142", "512/555-0142", "512-555-0142 ext. 12"} {

@@ -16,15 +16,16 @@ const (
 
 const insertBatchSize = 1000
 
-// Office is an agency office or a community partner. Hours and Phone may be empty.
+// Office is an agency office or a community partner. Hours, SpanishHours and Phone may be empty.
 type Office struct {
-	ID      string
-	Name    string
-	Kind    string
-	Address string
-	ZIP     string `gorm:"column:zip"`
-	Hours   string
-	Phone   string
+	ID           string
+	Name         string
+	Kind         string
+	Address      string
+	ZIP          string `gorm:"column:zip"`
+	Hours        string
+	SpanishHours string
+	Phone        string
 	Position
 }
 

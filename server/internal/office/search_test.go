@@ -108,7 +108,8 @@ func TestSearchOffices_ReturnsNearestOfficeWithDistance(t *testing.T) {
 
 	assert.Equal(t, httpapi.Office{
 		ID: nearest.ID, Name: "Sample Benefits Office, East", Kind: "agency", Address: "100 Example St, Austin", Zip: "78702",
-		Hours: "Mon–Fri, 8 AM to 5 PM", Phone: "+15125550100", Lat: nearest.Lat, Lng: nearest.Lng, DistanceMiles: 1.2,
+		Hours: "Mon–Fri, 8 AM to 5 PM", SpanishHours: new("Lun a vie, 8 a. m. a 5 p. m."),
+		Phone: "+15125550100", Lat: nearest.Lat, Lng: nearest.Lng, DistanceMiles: 1.2,
 	}, nearest)
 }
 

@@ -6,7 +6,6 @@ import { NoticesContext } from '../../Context/NoticesContext';
 import { startLiveUpdates } from '../../Controllers/Notices/liveUpdates';
 import { hasPushEnabled } from '../../Controllers/Notices/pushPreference';
 import { subscribeToQueryData } from '../../Controllers/Notices/queryData';
-import { ALERTS_QUERY_KEY } from '../../Controllers/Notices/queryKeys';
 import { createReadMarkQueue } from '../../Controllers/Notices/readMarkQueue';
 import { observeRevokedCases } from '../../Controllers/Notices/revokedCases';
 import { USER_QUERY_KEY } from '../../Controllers/Session/account';
@@ -20,9 +19,9 @@ const observeUserChanges = queryClient =>
     if (previousUser.paperless && !user.paperless) {
       showToast(i18n.t('paperless.mailRestored'), 'primary');
     }
-    // The server renders alerts in the user's language.
+    // The server renders alerts and the titles of letters in the user's language.
     if (previousUser.language !== user.language) {
-      queryClient.invalidateQueries({ queryKey: ALERTS_QUERY_KEY });
+      queryClient.invalidateQueries();
     }
   });
 

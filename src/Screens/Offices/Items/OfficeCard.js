@@ -16,8 +16,9 @@ export const KIND_APPEARANCES = {
 
 /** An office's address, hours and actions, below heading. */
 export const OfficeDetails = ({ office, heading }) => {
-  const { t } = useTranslation();
-  const { name, kind, address, hours, phone } = office;
+  const { t, i18n } = useTranslation();
+  const { name, kind, address, phone } = office;
+  const hours = (i18n.language === 'es' && office.spanishHours) || office.hours;
   return (
     <>
       <Column gap="xs">
