@@ -1,6 +1,6 @@
-import { Divider, makeStyles, useTheme } from '@rneui/themed';
+import { makeStyles, useTheme } from '@rneui/themed';
 import { Children, Fragment } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from './Touchable';
 
 /** A bordered surface. With onPress it is a button. */
@@ -15,7 +15,12 @@ export const Card = ({ onPress, style, ...props }) => {
 };
 
 export const CardDivider = () => (
-  <Divider color={useTheme().theme.colors.divider} width={1} />
+  <View
+    style={[
+      dividerStyles.line,
+      useTheme().theme.tokenStyles.background.divider,
+    ]}
+  />
 );
 
 /** A card of rows with dividers between them. */
@@ -43,3 +48,5 @@ const useStyles = makeStyles(({ colors, spacing, radius }) => ({
   },
   padded: { paddingVertical: spacing.lg, gap: spacing.md },
 }));
+
+const dividerStyles = StyleSheet.create({ line: { height: 1 } });
