@@ -21,8 +21,9 @@ test('Home shows each of several amounts', async ({
   await app.getButton('programs.long.TANF').click();
   await app.expectText('renewal.submittedTitle');
   await capture('case-renewal-submitted');
-  await app.tap('tasks.renewal', { program: 'TANF' });
-  await app.expectText('renewal.waysTitle');
+  await app.tap('tasks.submittedRenewal', { program: 'TANF' });
+  await app.expectText('renewal.gatherTitle');
+  await expect(app.getButton('renewal.openWebsite')).toBeHidden();
   await capture('renew-submitted');
 });
 

@@ -28,5 +28,5 @@ test('sign-out warns of unsent items', async ({ app, page }) => {
 
   await app.tap('signOut.action');
 
-  await app.expectText('settings.unsentItems', { count: 1 });
+  await app.expectText('queueBanner.title', { count: 1 });
 });

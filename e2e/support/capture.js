@@ -51,7 +51,7 @@ const measureHiddenHeight = () =>
 // A toast from an earlier step would cover the state that the picture is for.
 const HIDDEN_TOAST_STYLE =
   '[data-testid=toastAnimatedContainer] { visibility: hidden; }';
-const MAX_SCREENSHOT_HEIGHT = 3200;
+const MAX_SCREENSHOT_HEIGHT = 4800;
 
 // The viewport grows to the content, so that the picture shows what the user would scroll to.
 const saveScreenshot = async (page, filePath, showsToast) => {

@@ -59,6 +59,7 @@ export const AppButton = ({
 const useStyles = makeStyles(({ colors, spacing, radius, sizes }) => ({
   button: {
     minHeight: sizes.control,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

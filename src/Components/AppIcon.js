@@ -10,15 +10,15 @@ import { useTheme } from '@rneui/themed';
  */
 export const AppIcon = ({ name, size = 24, color = 'text', textVariant }) => {
   const { theme } = useTheme();
+  const lineHeight =
+    textVariant && Math.max(size, theme.typography[textVariant].lineHeight);
   return (
     <MaterialDesignIcons
       aria-hidden
       name={name}
       size={size}
       color={theme.colors[color]}
-      style={
-        textVariant && { lineHeight: theme.typography[textVariant].lineHeight }
-      }
+      style={lineHeight && { lineHeight }}
     />
   );
 };

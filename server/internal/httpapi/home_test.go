@@ -11,9 +11,9 @@ import (
 	"bluebonnetbenefits.org/server/internal/testenv"
 )
 
-var homePaths = []string{"/me", "/cases", "/tasks", "/alerts"}
+var homePaths = []string{"/me", "/cases", "/tasks", "/alerts", "/letters"}
 
-// createHolderOfFourCases gives each case a renewal, an interview and 11 requests, which fills a page of alerts.
+// createHolderOfFourCases gives each case a renewal, an interview, 11 requests and 13 letters, which fills a page of alerts and one of letters.
 func createHolderOfFourCases(env *testenv.Env) *testenv.Client {
 	var records []agency.CaseRecord
 	for _, program := range []string{"SNAP", "TANF", "MEDICAID", "CHIP"} {
@@ -29,6 +29,10 @@ func createHolderOfFourCases(env *testenv.Env) *testenv.Client {
 		for dayOffset := range 11 {
 			env.SyncDocumentRequest(caseNumber, 5+dayOffset)
 		}
+		for range 13 {
+			env.SendLetter(caseNumber, "Notice of case action")
+		}
+		env.PollFeed()
 	}
 	return holder
 }

@@ -28,13 +28,16 @@ const STATE_APPEARANCES = {
   received: { icon: 'check-circle', tone: 'success' },
 };
 
-const getTitle = ({ type, docType, program }, t) => {
+const getTitle = ({ type, state, docType, program }, t) => {
   if (type === 'document') {
     return t(`tasks.document.${docType}`);
   }
-  return type === 'renewal'
-    ? t('tasks.renewal', { program: t(`programs.short.${program}`) })
-    : t('tasks.interview');
+  if (type === 'interview') {
+    return t('tasks.interview');
+  }
+  return t(state === 'open' ? 'tasks.renewal' : 'tasks.submittedRenewal', {
+    program: t(`programs.short.${program}`),
+  });
 };
 
 const getDeadlineText = ({ dueDate, interviewAt }, isOverdue, t) => {

@@ -33,7 +33,7 @@ export const HomeHeader = () => {
         <AppText variant="secondaryStrong" color="onHeaderMuted">
           {t(`home.greeting.${getDayPart(new Date().getHours())}`)}
         </AppText>
-        <AppText variant="title" color="onHeader" isHeading numberOfLines={1}>
+        <AppText variant="title" color="onHeader" isHeading numberOfLines={2}>
           {user.firstName ?? user.username}
         </AppText>
       </Column>

@@ -33,7 +33,7 @@ export const Timeline = ({ submission }) => {
               style={styles.step}
             >
               <Column isCentered>
-                <AppIcon {...MARKERS[state]} />
+                <AppIcon {...MARKERS[state]} textVariant="bodyStrong" />
                 {!isLast && <View style={styles.connector} />}
               </Column>
               <Column isFlexible style={!isLast && styles.spaced}>

@@ -79,7 +79,9 @@ export const ReviewStep = ({ draft, payload, cases, onChangeCase, onEdit }) => {
         title={getSubmissionTitle(draft)}
         subtitle={useCaseSummary(caseNumber)}
         linkTitle={t('report.changeCase')}
-        onPress={openCaseSheet}
+        onPress={
+          cases.length > 1 || !isCaseVerified ? openCaseSheet : undefined
+        }
       />
       {!isCaseVerified && (
         <Notice tone="error" message={t('report.caseUnlinked')} isAnnounced />

@@ -11,7 +11,7 @@ export const UnsentItemsNotice = ({ message }) => {
     count > 0 && (
       <Notice
         tone="warning"
-        title={t('settings.unsentItems', { count })}
+        title={t('queueBanner.title', { count })}
         message={message}
         isAnnounced
       />
