@@ -10,6 +10,15 @@ const ABSENT_FROM_HERMES = ['fromAsync', 'groupBy', 'toSorted'].map(
   property => ({ property, message: 'Hermes lacks it; only V8 runs it.' }),
 );
 
+const LITERAL_JSX_TEXT = [
+  'JSXText[value=/\\S|^ +$/]',
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
+].map(selector => ({
+  selector,
+  message:
+    'Text comes from the locale files. Outside <Text>, even a space crashes the phone, though not the preview.',
+}));
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -44,6 +53,7 @@ module.exports = {
           { patterns: [DEVICE_IMPORTS, DEV_IMPORTS] },
         ],
         'no-restricted-properties': ['error', ...ABSENT_FROM_HERMES],
+        'no-restricted-syntax': ['error', ...LITERAL_JSX_TEXT],
       },
     },
     {

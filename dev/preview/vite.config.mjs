@@ -45,6 +45,8 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    // babelPlugin adds this import after the dependency scan.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       resolve: { extensions: EXTENSIONS },
       moduleTypes: { '.js': 'jsx', '.ttf': 'dataurl', '.png': 'dataurl' },

@@ -51,7 +51,7 @@ const ChoiceField = ({ Choices, name, label, hint, options }) => {
         value={field.value}
         isInvalid={fieldState.invalid}
         onChange={field.onChange}
-      />{' '}
+      />
     </FieldFrame>
   );
 };

@@ -23,7 +23,6 @@ export const SessionNotices = () => {
   }
   return (
     <>
-      {' '}
       <Notice
         icon="shield-lock-outline"
         message={t(`signIn.endReasons.${endReason}`)}
