@@ -223,7 +223,9 @@ test('shows Paperless without a contact, and the toast of a new alert', async ({
   await editResponses(page, '/me', user => ({ ...user, phones: [] }));
   await app.signIn(account);
   await openPaperless(app);
-  await sendLetter(backend, account, { title: DECISION_TITLE });
+  await page.evaluate(() =>
+    window.device.pushService.emitAlerts([{ id: 'scripted' }]),
+  );
   await app.expectText('alerts.arrived', { count: 1 });
   await capture('toast', { showsToast: true });
   await app.expectText('paperless.blockers.contact.title');
