@@ -176,12 +176,7 @@ test('shows an interview and a case that were removed while open', async ({
   await app.openTile('cases');
   await openCase(app, tanfNumber);
   await app.tap('tasks.interview');
-  await backend.callApi(
-    'DELETE',
-    `/cases/${tanfNumber}`,
-    undefined,
-    account.token,
-  );
+  await backend.unlinkCase(account.token, tanfNumber);
   await restoreRequests(app);
   await app.expectText('interview.noneTitle');
   await capture('interview-none');

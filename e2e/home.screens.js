@@ -93,12 +93,7 @@ test('Home offers Link a case to a full account without cases', async ({
   capture,
 }) => {
   const account = await backend.createHolderAccount();
-  await backend.callApi(
-    'DELETE',
-    `/cases/${account.caseNumber}`,
-    undefined,
-    account.token,
-  );
+  await backend.unlinkCase(account.token, account.caseNumber);
   await app.signIn(account);
   await app.expectText('cases.emptyTitle');
   await capture('home-no-cases');

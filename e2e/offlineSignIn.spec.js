@@ -22,12 +22,7 @@ test('offline sign-in the day after opens the cache, and signs in online on reco
   await app.submitSignIn(account);
 
   await expect(app.getText(AMOUNT_TEXT)).toBeVisible();
-  await backend.callApi(
-    'DELETE',
-    `/cases/${account.caseNumber}`,
-    undefined,
-    account.token,
-  );
+  await backend.unlinkCase(account.token, account.caseNumber);
   await app.setOffline(false);
   await expect(app.getText(AMOUNT_TEXT)).toBeHidden();
 });

@@ -141,12 +141,7 @@ test('shows an account without a verified case', async ({
   capture,
 }) => {
   const account = await backend.createHolderAccount();
-  await backend.callApi(
-    'DELETE',
-    `/cases/${account.caseNumber}`,
-    undefined,
-    account.token,
-  );
+  await backend.unlinkCase(account.token, account.caseNumber);
   await app.signIn(account);
   await app.openTile('report');
   await app.expectText('report.noCaseTitle');

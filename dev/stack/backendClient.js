@@ -92,6 +92,9 @@ const createBackendClient = ({ API_URL, STANDIN_URL }) => {
       token,
     );
 
+  const unlinkCase = (token, caseNumber) =>
+    callApi('DELETE', `/cases/${caseNumber}`, undefined, token);
+
   /** Upgrades the account as the holder of household, and links all of its cases. */
   const upgradeAsHolder = async (token, household) => {
     const [firstCaseNumber, ...otherCaseNumbers] = household.caseNumbers;
@@ -112,6 +115,7 @@ const createBackendClient = ({ API_URL, STANDIN_URL }) => {
     listMessages,
     receiveCode,
     registerAccount,
+    unlinkCase,
     upgradeAccount,
     upgradeAsHolder,
   };
