@@ -30,6 +30,7 @@ test('shows an upload that is waiting, sending or failed', async ({
   await capture('receipt-queued');
   await app.tap('common.done');
   await app.expectText('queueBanner.offlineTitle', { count: 1 });
+  await expect(app.getText(app.t('states.savedData'))).toBeHidden();
   await capture('home-queue-waiting');
   await app.tap('docTypes.pay_stub');
 
